@@ -1,0 +1,3 @@
+DROP TABLE citations, areas;
+DROP FUNCTION find_zone_id, repair_polygon;
+DROP TABLE zones;
