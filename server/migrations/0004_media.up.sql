@@ -1,0 +1,30 @@
+CREATE TABLE media (
+    id               uuid PRIMARY KEY,
+    uploader_id      uuid REFERENCES users ON DELETE SET NULL,
+    kind             text NOT NULL CHECK (kind IN ('photo', 'voice')),
+    byte_size        integer NOT NULL,
+    -- The digest of the stored bytes, which carry no metadata.
+    sha256           bytea NOT NULL,
+    duration_seconds integer,
+    -- True for a task's before or after photo.
+    is_evidence      boolean NOT NULL DEFAULT false,
+    created_at       timestamptz NOT NULL,
+    -- NULL while the file is attached. From this instant the file is not
+    -- served, and the expiry job deletes it.
+    expires_at       timestamptz
+);
+
+CREATE INDEX media_uploader_index ON media (uploader_id, created_at);
+CREATE INDEX media_expiry_index ON media (expires_at) WHERE expires_at IS NOT NULL;
+CREATE UNIQUE INDEX media_evidence_index ON media (sha256) WHERE is_evidence;
+
+CREATE TABLE photo_hashes (
+    media_id uuid PRIMARY KEY REFERENCES media ON DELETE CASCADE,
+    -- A 64-bit perceptual hash.
+    hash     bigint NOT NULL,
+    -- The four 16-bit parts of hash, each tagged with its position. Two hashes
+    -- that differ in at most 3 bits have a part in common.
+    bands    integer[] NOT NULL
+);
+
+CREATE INDEX photo_hashes_bands_index ON photo_hashes USING gin (bands);
