@@ -1,0 +1,5 @@
+import {findChromium, requireGo, requireRedis} from './prerequisites.mjs';
+
+requireGo();
+findChromium();
+await requireRedis();
