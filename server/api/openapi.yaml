@@ -150,11 +150,16 @@ components:
         - rate_limited
         - unavailable
         - internal
+        - alert_limit_reached
+        - help_center_required
         - worker_not_assignable
         - merge_across_zones
+        - test_sms_failed
         - media_invalid
         - media_expired
         - voice_note_too_long
+        - rating_limit_reached
+        - facility_removed
         - report_empty
         - pin_too_far
         - invalid_transition
@@ -166,6 +171,7 @@ components:
         - task_cancelled
         - too_far_from_task
         - duplicate_photo
+        - outside_coverage
     FieldErrorCode:
       type: string
       enum:
@@ -176,6 +182,11 @@ components:
         - too_many
         - out_of_range
         - duplicate
+        - before_start
+        - same_date
+        - invalid_polygon
+        - not_degrees
+        - unknown_reference
     FieldError:
       type: object
       required:
@@ -214,6 +225,334 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/FieldError"
+    AlertChannel:
+      type: string
+      enum:
+        - online
+        - sms
+    AlertStatus:
+      type: string
+      enum:
+        - pending
+        - sent
+        - failed
+        - acknowledged
+      description: "`acknowledged` once a supervisor has, else the delivery status."
+    AlertDeliveryStatus:
+      type: string
+      enum:
+        - pending
+        - sent
+        - failed
+    AlertInput:
+      type: object
+      description: Omit `lat` and `lon` if there has never been a fix. `helpCenterId`
+        is used only then.
+      properties:
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+        isApproximate:
+          type: boolean
+          description: Whether the position is the last known fix.
+        helpCenterId:
+          $ref: "#/components/schemas/Id"
+    Alert:
+      type: object
+      description: "`helpCenter` is absent, and delivery has failed, if the deployment
+        has no help center."
+      required:
+        - id
+        - isApproximate
+        - channel
+        - status
+        - deliveryStatus
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        accuracyM:
+          type: number
+          format: double
+        isApproximate:
+          type: boolean
+        helpCenterId:
+          $ref: "#/components/schemas/Id"
+        helpCenter:
+          $ref: "#/components/schemas/HelpCenter"
+        distanceMeters:
+          type: number
+          format: double
+          description: From the caller to the help center.
+        channel:
+          $ref: "#/components/schemas/AlertChannel"
+        status:
+          $ref: "#/components/schemas/AlertStatus"
+        deliveryStatus:
+          $ref: "#/components/schemas/AlertDeliveryStatus"
+        createdAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          description: When the gateway accepted the SMS.
+        acknowledgedAt:
+          type: string
+          format: date-time
+    AlertRecord:
+      type: object
+      required:
+        - id
+        - isApproximate
+        - channel
+        - status
+        - deliveryStatus
+        - createdAt
+        - callerName
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        accuracyM:
+          type: number
+          format: double
+        isApproximate:
+          type: boolean
+        helpCenterId:
+          $ref: "#/components/schemas/Id"
+        helpCenter:
+          $ref: "#/components/schemas/HelpCenter"
+        distanceMeters:
+          type: number
+          format: double
+          description: From the caller to the help center.
+        channel:
+          $ref: "#/components/schemas/AlertChannel"
+        status:
+          $ref: "#/components/schemas/AlertStatus"
+        deliveryStatus:
+          $ref: "#/components/schemas/AlertDeliveryStatus"
+        createdAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          description: When the gateway accepted the SMS.
+        acknowledgedAt:
+          type: string
+          format: date-time
+        callerName:
+          type: string
+        callerPhone:
+          type: string
+        callerEmail:
+          type: string
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        zoneName:
+          type: string
+        address:
+          type: string
+        acknowledgedByName:
+          type: string
+    AlertTable:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - unacknowledgedCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AlertRecord"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+        unacknowledgedCount:
+          type: integer
+    ApiKeyInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+    ApiKey:
+      type: object
+      required:
+        - id
+        - name
+        - keyPrefix
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        keyPrefix:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+        revokedAt:
+          type: string
+          format: date-time
+    IssuedApiKey:
+      type: object
+      required:
+        - id
+        - name
+        - key
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        key:
+          type: string
+    ApiKeyList:
+      type: object
+      required:
+        - items
+        - discoveryUrl
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ApiKey"
+        discoveryUrl:
+          type: string
+          description: The Open311 discovery document.
+    AreaInput:
+      type: object
+      required:
+        - name
+        - lat
+        - lon
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+    Area:
+      type: object
+      required:
+        - id
+        - name
+        - zoneId
+        - zoneName
+        - lat
+        - lon
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        zoneName:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        distanceMeters:
+          type: number
+          format: double
+          description: From `lat` and `lon` in the request; absent without them.
+    AreaPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Area"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    CitationInput:
+      type: object
+      required:
+        - title
+        - issuer
+        - publishedOn
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        issuer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        publishedOn:
+          type: string
+          format: date
+        reference:
+          type: string
+          maxLength: 500
+          description: A URL or a document number.
+    Citation:
+      type: object
+      required:
+        - id
+        - title
+        - issuer
+        - publishedOn
+        - reference
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        issuer:
+          type: string
+        publishedOn:
+          type: string
+          format: date
+        reference:
+          type: string
+          description: A URL or a document number. It may be empty.
+    CitationList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Citation"
     ReportQueue:
       type: string
       description: "`needs_action` is submitted or blocked. `overdue` and `reopened`
@@ -435,6 +774,360 @@ components:
           maxItems: 50
           items:
             $ref: "#/components/schemas/Id"
+    FacilityType:
+      type: string
+      enum:
+        - toilet
+        - water_point
+        - urinal
+        - medical_booth
+        - helpdesk
+    AccessibilityFeature:
+      type: string
+      enum:
+        - wheelchair
+        - ramp
+        - braille
+        - female_attendant
+    CleanlinessStatus:
+      type: string
+      enum:
+        - clean
+        - needs_attention
+        - dirty
+        - unknown
+    FacilityInput:
+      type: object
+      required:
+        - type
+        - name
+        - lat
+        - lon
+      properties:
+        type:
+          $ref: "#/components/schemas/FacilityType"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        hours:
+          type: string
+          maxLength: 200
+        accessibility:
+          type: array
+          maxItems: 4
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/AccessibilityFeature"
+        sourceId:
+          $ref: "#/components/schemas/Id"
+    FacilityStatusInput:
+      type: object
+      description: "`unknown` clears the manual status. So does the next rating."
+      required:
+        - cleanlinessStatus
+      properties:
+        cleanlinessStatus:
+          $ref: "#/components/schemas/CleanlinessStatus"
+    Facility:
+      type: object
+      required:
+        - id
+        - type
+        - name
+        - lat
+        - lon
+        - zoneId
+        - hours
+        - accessibility
+        - cleanlinessStatus
+        - avgRating
+        - ratingCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/FacilityType"
+        name:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        hours:
+          type: string
+          description: Free text. It is empty if unknown.
+        accessibility:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccessibilityFeature"
+        cleanlinessStatus:
+          $ref: "#/components/schemas/CleanlinessStatus"
+        avgRating:
+          type: number
+          format: double
+          description: 0 while `ratingCount` is 0.
+        ratingCount:
+          type: integer
+        sourceId:
+          $ref: "#/components/schemas/Id"
+        distanceMeters:
+          type: number
+          format: double
+          description: From `lat` and `lon` in the request; absent without them.
+    FacilityPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Facility"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+    FacilityDetail:
+      type: object
+      required:
+        - id
+        - type
+        - name
+        - lat
+        - lon
+        - zoneId
+        - hours
+        - accessibility
+        - cleanlinessStatus
+        - avgRating
+        - ratingCount
+        - zoneName
+        - comments
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/FacilityType"
+        name:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        hours:
+          type: string
+          description: Free text. It is empty if unknown.
+        accessibility:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccessibilityFeature"
+        cleanlinessStatus:
+          $ref: "#/components/schemas/CleanlinessStatus"
+        avgRating:
+          type: number
+          format: double
+          description: 0 while `ratingCount` is 0.
+        ratingCount:
+          type: integer
+        sourceId:
+          $ref: "#/components/schemas/Id"
+        distanceMeters:
+          type: number
+          format: double
+          description: From `lat` and `lon` in the request; absent without them.
+        zoneName:
+          type: string
+        source:
+          $ref: "#/components/schemas/Citation"
+        comments:
+          type: array
+          items:
+            $ref: "#/components/schemas/FacilityComment"
+          description: The latest 10 that are not hidden.
+        nextRatingAt:
+          type: string
+          format: date-time
+          description: Present while the caller may not rate this facility again.
+    FacilityRecord:
+      type: object
+      required:
+        - id
+        - type
+        - name
+        - lat
+        - lon
+        - zoneId
+        - hours
+        - accessibility
+        - cleanlinessStatus
+        - avgRating
+        - ratingCount
+        - zoneName
+        - isStatusManual
+        - publicUrl
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/FacilityType"
+        name:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        hours:
+          type: string
+          description: Free text. It is empty if unknown.
+        accessibility:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccessibilityFeature"
+        cleanlinessStatus:
+          $ref: "#/components/schemas/CleanlinessStatus"
+        avgRating:
+          type: number
+          format: double
+          description: 0 while `ratingCount` is 0.
+        ratingCount:
+          type: integer
+        sourceId:
+          $ref: "#/components/schemas/Id"
+        zoneName:
+          type: string
+        isStatusManual:
+          type: boolean
+        publicUrl:
+          type: string
+          description: The URL that the QR code of this facility holds.
+        cleaningReportId:
+          $ref: "#/components/schemas/Id"
+    FacilityTable:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/FacilityRecord"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    FacilityCluster:
+      type: object
+      required:
+        - id
+        - lat
+        - lon
+        - count
+        - bounds
+      properties:
+        id:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        count:
+          type: integer
+        bounds:
+          type: array
+          minItems: 4
+          maxItems: 4
+          items:
+            type: number
+            format: double
+          description: West, south, east and north of its members, in degrees.
+    FacilityMap:
+      type: object
+      required:
+        - facilities
+        - clusters
+      properties:
+        facilities:
+          type: array
+          items:
+            $ref: "#/components/schemas/Facility"
+        clusters:
+          type: array
+          items:
+            $ref: "#/components/schemas/FacilityCluster"
+    HelpCenterInput:
+      type: object
+      required:
+        - name
+        - lat
+        - lon
+        - phone
+        - smsNumber
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 32
+          description: A phone number or a short code.
+        smsNumber:
+          type: string
+          minLength: 1
+          maxLength: 32
+          description: Stored as E.164.
+        sourceId:
+          $ref: "#/components/schemas/Id"
+    HelpCenter:
+      type: object
+      required:
+        - id
+        - name
+        - lat
+        - lon
+        - phone
+        - smsNumber
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        lat:
+          $ref: "#/components/schemas/Latitude"
+        lon:
+          $ref: "#/components/schemas/Longitude"
+        phone:
+          type: string
+        smsNumber:
+          type: string
+        sourceId:
+          $ref: "#/components/schemas/Id"
+    HelpCenterList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HelpCenter"
     MediaUrl:
       type: string
       maxLength: 512
@@ -473,6 +1166,156 @@ components:
           $ref: "#/components/schemas/MediaKind"
         url:
           $ref: "#/components/schemas/MediaUrl"
+    RatingInput:
+      type: object
+      required:
+        - stars
+      properties:
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        comment:
+          type: string
+          maxLength: 500
+        photoUrls:
+          type: array
+          maxItems: 2
+          items:
+            $ref: "#/components/schemas/MediaUrl"
+          description: URLs returned by `POST /media`.
+    Rating:
+      type: object
+      required:
+        - id
+        - facilityId
+        - stars
+        - photoUrls
+        - createdAt
+        - nextRatingAt
+        - facility
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        facilityId:
+          $ref: "#/components/schemas/Id"
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        comment:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            $ref: "#/components/schemas/MediaUrl"
+        createdAt:
+          type: string
+          format: date-time
+        nextRatingAt:
+          type: string
+          format: date-time
+        facility:
+          $ref: "#/components/schemas/Facility"
+    FacilityComment:
+      type: object
+      required:
+        - id
+        - stars
+        - comment
+        - photoUrls
+        - createdAt
+        - isOwn
+        - isFlagged
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        comment:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            $ref: "#/components/schemas/MediaUrl"
+        createdAt:
+          type: string
+          format: date-time
+        isOwn:
+          type: boolean
+          description: Whether the caller wrote it.
+        isFlagged:
+          type: boolean
+          description: Whether the caller flagged it.
+    CommentFilter:
+      type: string
+      enum:
+        - all
+        - flagged
+        - hidden
+    CommentRecord:
+      type: object
+      required:
+        - id
+        - facilityId
+        - facilityName
+        - stars
+        - comment
+        - photoUrls
+        - flagCount
+        - isHidden
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        facilityId:
+          $ref: "#/components/schemas/Id"
+        facilityName:
+          type: string
+        authorId:
+          $ref: "#/components/schemas/Id"
+        stars:
+          type: integer
+          minimum: 1
+          maximum: 5
+        comment:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            $ref: "#/components/schemas/MediaUrl"
+        flagCount:
+          type: integer
+          description: Flags since the last review.
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    CommentTable:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CommentRecord"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    CommentVisibilityInput:
+      type: object
+      required:
+        - isHidden
+      properties:
+        isHidden:
+          type: boolean
     ReportCategory:
       type: string
       enum:
@@ -755,6 +1598,319 @@ components:
             $ref: "#/components/schemas/Report"
         nextCursor:
           $ref: "#/components/schemas/NextCursor"
+    WasteType:
+      type: string
+      enum:
+        - wet
+        - dry
+        - mixed
+        - hazardous
+    Recurrence:
+      type: string
+      enum:
+        - weekly
+        - every_other_week
+        - nth_weekday
+      description: "`every_other_week` counts from the first matching weekday on or
+        after `validFrom`."
+    TimeOfDay:
+      type: string
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      description: HH:mm in the deployment's time zone.
+    Collection:
+      type: object
+      description: "`movedFrom` and `reason` are present if a holiday change moved it
+        to this day."
+      required:
+        - slotId
+        - wasteType
+        - startTime
+        - startsAt
+      properties:
+        slotId:
+          $ref: "#/components/schemas/Id"
+        wasteType:
+          $ref: "#/components/schemas/WasteType"
+        startTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        startsAt:
+          type: string
+          format: date-time
+        movedFrom:
+          type: string
+          format: date
+        reason:
+          type: string
+    CancelledCollection:
+      type: object
+      description: A collection that does not take place on its regular day.
+      required:
+        - slotId
+        - wasteType
+        - startTime
+        - reason
+      properties:
+        slotId:
+          $ref: "#/components/schemas/Id"
+        wasteType:
+          $ref: "#/components/schemas/WasteType"
+        startTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        movedTo:
+          type: string
+          format: date
+        reason:
+          type: string
+    ScheduleDay:
+      type: object
+      required:
+        - date
+        - weekday
+        - reminderBaseAt
+        - collections
+        - cancellations
+      properties:
+        date:
+          type: string
+          format: date
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        reminderBaseAt:
+          type: string
+          format: date-time
+          description: 00:00 of the previous day. This day's reminder fires `reminderHour`
+            hours later.
+        collections:
+          type: array
+          items:
+            $ref: "#/components/schemas/Collection"
+        cancellations:
+          type: array
+          items:
+            $ref: "#/components/schemas/CancelledCollection"
+    Schedule:
+      type: object
+      required:
+        - area
+        - timeZone
+        - days
+        - sources
+        - calendarUrl
+      properties:
+        area:
+          $ref: "#/components/schemas/Area"
+        timeZone:
+          type: string
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleDay"
+          description: All 14 days, those without a collection included.
+        sources:
+          type: array
+          items:
+            $ref: "#/components/schemas/Citation"
+        calendarUrl:
+          type: string
+          description: The public iCalendar feed of this area.
+    CollectionSlotInput:
+      type: object
+      required:
+        - areaId
+        - weekday
+        - startTime
+        - wasteType
+        - validFrom
+      properties:
+        areaId:
+          $ref: "#/components/schemas/Id"
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        startTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        wasteType:
+          $ref: "#/components/schemas/WasteType"
+        recurrence:
+          $ref: "#/components/schemas/Recurrence"
+        weeksOfMonth:
+          type: array
+          maxItems: 5
+          uniqueItems: true
+          items:
+            type: integer
+            minimum: 1
+            maximum: 5
+          description: "For `nth_weekday`: 1 to 4, and 5 for the last one of the month."
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+        sourceId:
+          $ref: "#/components/schemas/Id"
+    CollectionSlot:
+      type: object
+      required:
+        - id
+        - areaId
+        - areaName
+        - zoneName
+        - weekday
+        - startTime
+        - wasteType
+        - recurrence
+        - weeksOfMonth
+        - validFrom
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        areaId:
+          $ref: "#/components/schemas/Id"
+        areaName:
+          type: string
+        zoneName:
+          type: string
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        startTime:
+          $ref: "#/components/schemas/TimeOfDay"
+        wasteType:
+          $ref: "#/components/schemas/WasteType"
+        recurrence:
+          $ref: "#/components/schemas/Recurrence"
+        weeksOfMonth:
+          type: array
+          maxItems: 5
+          uniqueItems: true
+          items:
+            type: integer
+            minimum: 1
+            maximum: 5
+          description: "For `nth_weekday`: 1 to 4, and 5 for the last one of the month."
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+        sourceId:
+          $ref: "#/components/schemas/Id"
+    CollectionSlotTable:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CollectionSlot"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    ScheduleChangeInput:
+      type: object
+      description: Cancels the collections of `date`, or moves them to `movedTo`. It
+        applies to `areaId`, to `zoneId`, or with neither to the whole city. The
+        narrowest change for a date wins.
+      required:
+        - date
+        - reason
+      properties:
+        date:
+          type: string
+          format: date
+        movedTo:
+          type: string
+          format: date
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        areaId:
+          $ref: "#/components/schemas/Id"
+    ScheduleChange:
+      type: object
+      required:
+        - id
+        - date
+        - reason
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        date:
+          type: string
+          format: date
+        movedTo:
+          type: string
+          format: date
+        reason:
+          type: string
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        zoneName:
+          type: string
+        areaId:
+          $ref: "#/components/schemas/Id"
+        areaName:
+          type: string
+    ScheduleChangeTable:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleChange"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    SetupChecklist:
+      type: object
+      required:
+        - citationCount
+        - zoneCount
+        - areaCount
+        - facilityCount
+        - slotCount
+        - helpCenterCount
+        - supervisorCount
+        - workerCount
+      properties:
+        citationCount:
+          type: integer
+        zoneCount:
+          type: integer
+        areaCount:
+          type: integer
+        facilityCount:
+          type: integer
+        slotCount:
+          type: integer
+        helpCenterCount:
+          type: integer
+        supervisorCount:
+          type: integer
+        workerCount:
+          type: integer
     ShiftEventInput:
       type: object
       required:
@@ -1014,7 +2170,566 @@ components:
           $ref: "#/components/schemas/Longitude"
         capturedAt:
           $ref: "#/components/schemas/CapturedAt"
+    PolygonType:
+      type: string
+      enum:
+        - Polygon
+        - MultiPolygon
+    Polygon:
+      type: object
+      description: A GeoJSON Polygon or MultiPolygon in WGS 84 degrees.
+      required:
+        - type
+        - coordinates
+      properties:
+        type:
+          $ref: "#/components/schemas/PolygonType"
+        coordinates:
+          type: array
+          minItems: 1
+          items: {}
+          x-go-type: json.RawMessage
+    ZoneInput:
+      type: object
+      description: An omitted setting takes its default on create, and keeps its value
+        on edit. `polygon` is required on create.
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        polygon:
+          $ref: "#/components/schemas/Polygon"
+        slaHours:
+          type: integer
+          minimum: 1
+          maximum: 8760
+          description: The default is 48.
+        autoAssign:
+          type: boolean
+          description: Whether new reports are assigned automatically. The default is false.
+        maxTasksPerWorker:
+          type: integer
+          minimum: 1
+          maximum: 100
+          description: The active tasks that automatic assignment gives one worker. The
+            default is 5.
+        startTimeoutMinutes:
+          type: integer
+          minimum: 5
+          maximum: 10080
+          description: When an automatically assigned task that was not started becomes
+            open. The default is 120.
+    ZoneSummary:
+      type: object
+      required:
+        - id
+        - name
+        - slaHours
+        - autoAssign
+        - maxTasksPerWorker
+        - startTimeoutMinutes
+        - areaSquareMeters
+        - bounds
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        slaHours:
+          type: integer
+        autoAssign:
+          type: boolean
+        maxTasksPerWorker:
+          type: integer
+        startTimeoutMinutes:
+          type: integer
+        areaSquareMeters:
+          type: number
+          format: double
+        bounds:
+          type: array
+          minItems: 4
+          maxItems: 4
+          items:
+            type: number
+            format: double
+          description: West, south, east and north, in degrees.
+    ZoneList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ZoneSummary"
+    Zone:
+      type: object
+      required:
+        - id
+        - name
+        - slaHours
+        - autoAssign
+        - maxTasksPerWorker
+        - startTimeoutMinutes
+        - areaSquareMeters
+        - bounds
+        - polygon
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        slaHours:
+          type: integer
+        autoAssign:
+          type: boolean
+        maxTasksPerWorker:
+          type: integer
+        startTimeoutMinutes:
+          type: integer
+        areaSquareMeters:
+          type: number
+          format: double
+        bounds:
+          type: array
+          minItems: 4
+          maxItems: 4
+          items:
+            type: number
+            format: double
+          description: West, south, east and north, in degrees.
+        polygon:
+          $ref: "#/components/schemas/Polygon"
+        wasRepaired:
+          type: boolean
+          description: "On create and edit: whether the submitted polygon was invalid."
+    ZoneOutlineProperties:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+    ZoneOutline:
+      type: object
+      required:
+        - type
+        - geometry
+        - properties
+      properties:
+        type:
+          type: string
+          description: Always `Feature`.
+        geometry:
+          $ref: "#/components/schemas/Polygon"
+        properties:
+          $ref: "#/components/schemas/ZoneOutlineProperties"
+    ZoneOutlineCollection:
+      type: object
+      required:
+        - type
+        - features
+      properties:
+        type:
+          type: string
+          description: Always `FeatureCollection`.
+        features:
+          type: array
+          items:
+            $ref: "#/components/schemas/ZoneOutline"
+    GeocodedPoint:
+      type: object
+      required:
+        - zoneId
+        - zoneName
+        - address
+      properties:
+        zoneId:
+          $ref: "#/components/schemas/Id"
+        zoneName:
+          type: string
+        address:
+          type: string
 paths:
+  /alerts:
+    post:
+      operationId: createAlert
+      summary: Raise an emergency alert
+      description: The alert starts as `pending`; poll it until `deliveryStatus` is
+        `sent` or `failed`. A fourth alert in 10 minutes gets 429
+        `alert_limit_reached` with `params.alertId` (the latest one) and
+        `params.retryAt`. Without a position, a home area or `helpCenterId`, the
+        answer is 422 `help_center_required`.
+      tags:
+        - alerts
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AlertInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alert"
+        default:
+          $ref: "#/components/responses/Problem"
+    get:
+      operationId: listAlerts
+      summary: List alerts for the dashboard, newest first
+      description: Supervisors get the alerts of their zones and those outside every zone.
+      tags:
+        - alerts
+      x-roles:
+        - supervisor
+        - admin
+      parameters:
+        - name: isAcknowledged
+          in: query
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertTable"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{id}:
+    get:
+      operationId: getAlert
+      summary: Get one of the caller's own alerts
+      tags:
+        - alerts
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alert"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{id}/acknowledge:
+    post:
+      operationId: acknowledgeAlert
+      summary: Acknowledge an alert
+      description: Acknowledging it again changes nothing.
+      tags:
+        - alerts
+      x-roles:
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertRecord"
+        default:
+          $ref: "#/components/responses/Problem"
+  /api-keys:
+    get:
+      operationId: listApiKeys
+      summary: List the Open311 API keys, newest first
+      tags:
+        - apiKeys
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiKeyList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createApiKey
+      summary: Issue an Open311 API key
+      description: Only this response holds the key. It takes no Idempotency-Key,
+        since a stored response would hold the key too.
+      tags:
+        - apiKeys
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApiKeyInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedApiKey"
+        default:
+          $ref: "#/components/responses/Problem"
+  /api-keys/{id}:
+    delete:
+      operationId: revokeApiKey
+      summary: Revoke an Open311 API key
+      tags:
+        - apiKeys
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /areas:
+    get:
+      operationId: listAreas
+      summary: List areas, nearest first with a position, else by name
+      tags:
+        - areas
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: search
+          in: query
+          description: Part of the area or zone name, in any case.
+          schema:
+            type: string
+            maxLength: 100
+        - name: zoneId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: lat
+          in: query
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: lon
+          in: query
+          schema:
+            $ref: "#/components/schemas/Longitude"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AreaPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createArea
+      summary: Create an area
+      description: The center point sets the zone. A point outside every zone gets 422
+        `outside_coverage`.
+      tags:
+        - areas
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AreaInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Area"
+        default:
+          $ref: "#/components/responses/Problem"
+  /areas/{id}:
+    get:
+      operationId: getArea
+      summary: Get an area
+      tags:
+        - areas
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Area"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateArea
+      summary: Edit an area
+      tags:
+        - areas
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AreaInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Area"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteArea
+      summary: Delete an area
+      description: Fails with `in_use` while collection slots or residents refer to it.
+      tags:
+        - areas
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /citations:
+    get:
+      operationId: listCitations
+      summary: List the source citations, newest first
+      tags:
+        - citations
+      security: []
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CitationList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createCitation
+      summary: Create a citation
+      tags:
+        - citations
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CitationInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Citation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /citations/{id}:
+    put:
+      operationId: updateCitation
+      summary: Edit a citation
+      tags:
+        - citations
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CitationInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Citation"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteCitation
+      summary: Delete a citation
+      description: Fails with `in_use` while facilities, collection slots or help
+        centers cite it.
+      tags:
+        - citations
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
   /reports:
     get:
       operationId: listReports
@@ -1432,6 +3147,384 @@ paths:
                 $ref: "#/components/schemas/Report"
         default:
           $ref: "#/components/responses/Problem"
+  /facilities:
+    get:
+      operationId: listFacilities
+      summary: List facilities, nearest first with a position, else by name
+      description: There is no radius limit. Send the same position with each cursor.
+      tags:
+        - facilities
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: lat
+          in: query
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: lon
+          in: query
+          schema:
+            $ref: "#/components/schemas/Longitude"
+        - name: type
+          in: query
+          description: Repeat it to match any of several types.
+          schema:
+            type: array
+            maxItems: 5
+            items:
+              $ref: "#/components/schemas/FacilityType"
+        - name: wheelchair
+          in: query
+          description: If true, only wheelchair-accessible facilities.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FacilityPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createFacility
+      summary: Create a facility
+      description: The position sets the zone. A point outside every zone gets 422
+        `outside_coverage`.
+      tags:
+        - facilities
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FacilityInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Facility"
+        default:
+          $ref: "#/components/responses/Problem"
+  /facilities/map:
+    get:
+      operationId: getFacilityMap
+      summary: Get the facilities in a viewport, clustered
+      description: Returns about 100 markers at most, however many facilities the
+        viewport holds. Cluster ids are stable while the map pans. `lat` and
+        `lon` only add distances.
+      tags:
+        - facilities
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: minLat
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: minLon
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Longitude"
+        - name: maxLat
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: maxLon
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Longitude"
+        - name: lat
+          in: query
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: lon
+          in: query
+          schema:
+            $ref: "#/components/schemas/Longitude"
+        - name: type
+          in: query
+          description: Repeat it to match any of several types.
+          schema:
+            type: array
+            maxItems: 5
+            items:
+              $ref: "#/components/schemas/FacilityType"
+        - name: wheelchair
+          in: query
+          description: If true, only wheelchair-accessible facilities.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FacilityMap"
+        default:
+          $ref: "#/components/responses/Problem"
+  /facilities/table:
+    get:
+      operationId: listFacilityRecords
+      summary: List facilities by name for the dashboard
+      description: Supervisors get only their own zones.
+      tags:
+        - facilities
+      x-roles:
+        - supervisor
+        - admin
+      parameters:
+        - name: search
+          in: query
+          description: Part of the name, in any case.
+          schema:
+            type: string
+            maxLength: 100
+        - name: zoneId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: type
+          in: query
+          description: Repeat it to match any of several types.
+          schema:
+            type: array
+            maxItems: 5
+            items:
+              $ref: "#/components/schemas/FacilityType"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/CleanlinessStatus"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FacilityTable"
+        default:
+          $ref: "#/components/responses/Problem"
+  /facilities/{id}:
+    get:
+      operationId: getFacility
+      summary: Get a facility with its source and latest comments
+      tags:
+        - facilities
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: lat
+          in: query
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: lon
+          in: query
+          schema:
+            $ref: "#/components/schemas/Longitude"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FacilityDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateFacility
+      summary: Edit a facility
+      tags:
+        - facilities
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FacilityInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Facility"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteFacility
+      summary: Delete a facility
+      description: Fails with `in_use` while it has an unresolved cleaning report. A
+        facility with ratings or closed reports is archived.
+      tags:
+        - facilities
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /facilities/{id}/status:
+    put:
+      operationId: setFacilityStatus
+      summary: Set or clear the manual cleanliness status
+      tags:
+        - facilities
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FacilityStatusInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Facility"
+        default:
+          $ref: "#/components/responses/Problem"
+  /help-centers:
+    get:
+      operationId: listHelpCenters
+      summary: List every help center by name
+      tags:
+        - helpCenters
+      security: []
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HelpCenterList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createHelpCenter
+      summary: Create a help center
+      tags:
+        - helpCenters
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HelpCenterInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HelpCenter"
+        default:
+          $ref: "#/components/responses/Problem"
+  /help-centers/{id}:
+    put:
+      operationId: updateHelpCenter
+      summary: Edit a help center
+      tags:
+        - helpCenters
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HelpCenterInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HelpCenter"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteHelpCenter
+      summary: Delete a help center
+      description: Fails with `in_use` while an alert to it is being delivered. A
+        center that past alerts refer to is archived.
+      tags:
+        - helpCenters
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /help-centers/{id}/test-sms:
+    post:
+      operationId: sendHelpCenterTestSms
+      summary: Send a test SMS to a help center
+      description: Fails with `test_sms_failed` if the gateway does not accept it.
+      tags:
+        - helpCenters
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
   /media:
     post:
       operationId: uploadMedia
@@ -1505,6 +3598,105 @@ paths:
           description: The byte range that the `Range` header names.
         "304":
           description: The cached copy is current.
+        default:
+          $ref: "#/components/responses/Problem"
+  /facilities/{id}/ratings:
+    post:
+      operationId: rateFacility
+      summary: Rate the cleanliness of a facility
+      description: A second rating within 24 hours gets 429 `rating_limit_reached`
+        with `params.nextRatingAt`. A deleted facility gets 404
+        `facility_removed`.
+      tags:
+        - ratings
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RatingInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Rating"
+        default:
+          $ref: "#/components/responses/Problem"
+  /comments/{id}/flag:
+    post:
+      operationId: flagComment
+      summary: Flag a rating comment for review
+      description: The id is that of the rating. Flagging it again changes nothing.
+      tags:
+        - ratings
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /comments:
+    get:
+      operationId: listComments
+      summary: List rating comments for moderation, newest first
+      tags:
+        - ratings
+      x-roles:
+        - admin
+      parameters:
+        - name: filter
+          in: query
+          description: The default is `all`.
+          schema:
+            $ref: "#/components/schemas/CommentFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CommentTable"
+        default:
+          $ref: "#/components/responses/Problem"
+  /comments/{id}/visibility:
+    put:
+      operationId: setCommentVisibility
+      summary: Hide or keep a comment, and clear its flags
+      tags:
+        - ratings
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CommentVisibilityInput"
+      responses:
+        "204":
+          description: Done.
         default:
           $ref: "#/components/responses/Problem"
   /reports/mine:
@@ -1628,6 +3820,233 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Report"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedule:
+    get:
+      operationId: getSchedule
+      summary: Get an area's collections for 14 days, starting today
+      tags:
+        - schedules
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: areaId
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
+        default:
+          $ref: "#/components/responses/Problem"
+  /slots:
+    get:
+      operationId: listCollectionSlots
+      summary: List collection slots by area, weekday and time
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - name: search
+          in: query
+          description: Part of the area name, in any case.
+          schema:
+            type: string
+            maxLength: 100
+        - name: areaId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: zoneId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CollectionSlotTable"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createCollectionSlot
+      summary: Create a collection slot
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CollectionSlotInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CollectionSlot"
+        default:
+          $ref: "#/components/responses/Problem"
+  /slots/{id}:
+    put:
+      operationId: updateCollectionSlot
+      summary: Edit a collection slot
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CollectionSlotInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CollectionSlot"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteCollectionSlot
+      summary: Delete a collection slot
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedule-changes:
+    get:
+      operationId: listScheduleChanges
+      summary: List holiday changes, latest date first
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScheduleChangeTable"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createScheduleChange
+      summary: Create a holiday change
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleChangeInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScheduleChange"
+        default:
+          $ref: "#/components/responses/Problem"
+  /schedule-changes/{id}:
+    put:
+      operationId: updateScheduleChange
+      summary: Edit a holiday change
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScheduleChangeInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScheduleChange"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteScheduleChange
+      summary: Delete a holiday change
+      tags:
+        - schedules
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+  /setup:
+    get:
+      operationId: getSetupChecklist
+      summary: Count what a new deployment needs
+      tags:
+        - setup
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupChecklist"
         default:
           $ref: "#/components/responses/Problem"
   /shifts:
@@ -1857,5 +4276,168 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Task"
+        default:
+          $ref: "#/components/responses/Problem"
+  /zones:
+    get:
+      operationId: listZones
+      summary: List the zones by name, without polygons
+      description: Supervisors and workers get only their own zones.
+      tags:
+        - zones
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ZoneList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createZone
+      summary: Create a zone
+      description: Z coordinates are dropped and an invalid polygon is repaired. Areas
+        and facilities move to the smallest zone that covers them.
+      tags:
+        - zones
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ZoneInput"
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Zone"
+        default:
+          $ref: "#/components/responses/Problem"
+  /zones/{id}:
+    put:
+      operationId: updateZone
+      summary: Edit a zone
+      tags:
+        - zones
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ZoneInput"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Zone"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteZone
+      summary: Delete a zone
+      description: Fails with `in_use` while staff, unresolved reports, or areas or
+        facilities that no other zone covers refer to it. A zone that only
+        history refers to is archived.
+      tags:
+        - zones
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: Done.
+        default:
+          $ref: "#/components/responses/Problem"
+    get:
+      operationId: getZone
+      summary: Get a zone with its full polygon
+      tags:
+        - zones
+      x-roles:
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Zone"
+        default:
+          $ref: "#/components/responses/Problem"
+  /zones/outlines:
+    get:
+      operationId: listZoneOutlines
+      summary: Get simplified zone outlines as GeoJSON
+      description: Supervisors and workers get only their own zones.
+      tags:
+        - zones
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ZoneOutlineCollection"
+        default:
+          $ref: "#/components/responses/Problem"
+  /geocode/reverse:
+    get:
+      operationId: reverseGeocode
+      summary: Get the zone and address label of a point
+      description: A point outside every zone gets 422 `outside_coverage`.
+      tags:
+        - zones
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: lat
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Latitude"
+        - name: lon
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Longitude"
+      responses:
+        "200":
+          description: OK.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GeocodedPoint"
         default:
           $ref: "#/components/responses/Problem"
