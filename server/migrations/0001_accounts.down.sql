@@ -1,0 +1,1 @@
+DROP TABLE sms_usage, otp_codes, users;
