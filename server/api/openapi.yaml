@@ -152,6 +152,12 @@ components:
         - internal
         - alert_limit_reached
         - help_center_required
+        - otp_incorrect
+        - otp_expired
+        - otp_attempts_exceeded
+        - otp_send_failed
+        - otp_channel_unavailable
+        - account_suspended
         - worker_not_assignable
         - merge_across_zones
         - test_sms_failed
@@ -171,6 +177,7 @@ components:
         - task_cancelled
         - too_far_from_task
         - duplicate_photo
+        - last_admin
         - outside_coverage
     FieldErrorCode:
       type: string
@@ -182,6 +189,7 @@ components:
         - too_many
         - out_of_range
         - duplicate
+        - unsupported_country
         - before_start
         - same_date
         - invalid_polygon
@@ -501,6 +509,138 @@ components:
           $ref: "#/components/schemas/NextCursor"
         totalCount:
           type: integer
+    AuditAction:
+      type: string
+      enum:
+        - user_registered
+        - role_changed
+        - zones_changed
+        - user_suspended
+        - user_reinstated
+        - deletion_requested
+        - user_deleted
+        - data_exported
+        - data_imported
+        - record_deleted
+        - comment_hidden
+        - comment_restored
+        - api_key_created
+        - api_key_revoked
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - action
+        - details
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        action:
+          $ref: "#/components/schemas/AuditAction"
+        actorId:
+          $ref: "#/components/schemas/Id"
+        actorName:
+          type: string
+          description: Absent for the system and for a deleted account.
+        targetId:
+          $ref: "#/components/schemas/Id"
+        targetName:
+          type: string
+          description: The name of the target, if it is an existing account.
+        details:
+          type: object
+          description: Values of the action, such as `from` and `to`, or `type` and `name`.
+          additionalProperties: true
+        createdAt:
+          type: string
+          format: date-time
+    AuditEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEntry"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    Destination:
+      type: string
+      description: A phone number, as people type it, or an e-mail address.
+      minLength: 1
+      maxLength: 254
+    OtpChannel:
+      type: string
+      enum:
+        - sms
+        - email
+    ClientKind:
+      type: string
+      description: A token lasts 30 days for `phone`, the default, and 12 hours for
+        `dashboard`.
+      enum:
+        - phone
+        - dashboard
+    OtpRequest:
+      type: object
+      required:
+        - destination
+      properties:
+        destination:
+          $ref: "#/components/schemas/Destination"
+        language:
+          $ref: "#/components/schemas/Language"
+    OtpChallenge:
+      type: object
+      required:
+        - destination
+        - channel
+        - expiresInSeconds
+        - resendAfterSeconds
+      properties:
+        destination:
+          type: string
+          description: The E.164 number or the lower-case address.
+        channel:
+          $ref: "#/components/schemas/OtpChannel"
+        expiresInSeconds:
+          type: integer
+        resendAfterSeconds:
+          type: integer
+    OtpVerification:
+      type: object
+      required:
+        - destination
+        - code
+      properties:
+        destination:
+          $ref: "#/components/schemas/Destination"
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+        client:
+          $ref: "#/components/schemas/ClientKind"
+    Session:
+      type: object
+      required:
+        - token
+        - expiresAt
+        - user
+      properties:
+        token:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        user:
+          $ref: "#/components/schemas/User"
     CitationInput:
       type: object
       required:
@@ -720,6 +860,36 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/AssignableWorker"
+    PublicConfig:
+      type: object
+      required:
+        - timeZone
+        - utcOffsetMinutes
+        - emergencyNumber
+        - publicUrl
+        - otpChannels
+      properties:
+        timeZone:
+          type: string
+          description: The IANA time zone.
+        utcOffsetMinutes:
+          type: integer
+          description: The current offset of `timeZone`.
+        emergencyNumber:
+          type: string
+        publicUrl:
+          type: string
+          description: The origin of the public pages, such as `/privacy` and
+            `/delete-account`.
+        otpChannels:
+          type: array
+          items:
+            $ref: "#/components/schemas/OtpChannel"
+        mapStyleUrl:
+          type: string
+          description: A MapLibre style for the dashboard.
+        supportEmail:
+          type: string
     NearbyReport:
       type: object
       required:
@@ -1128,6 +1298,142 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/HelpCenter"
+    LiveAuthentication:
+      type: object
+      description: The first message on the WebSocket at `/live`, within 10 seconds of
+        connecting. The server answers with a `ready` event, or closes with code
+        4401 if the token is invalid, expires or is revoked. After any other
+        close, reconnect.
+      required:
+        - type
+        - token
+      properties:
+        type:
+          type: string
+          description: Always `authenticate`.
+        token:
+          type: string
+    LiveEventType:
+      type: string
+      description: "`ready` follows authentication, and repeats if events may have
+        been lost: refetch on each one. `notification` goes to its recipient,
+        who then reads `/notifications/feed`. The others go to administrators,
+        to the supervisors of `zoneId` (all of them if it is absent), and to the
+        users that the change concerns."
+      enum:
+        - ready
+        - notification
+        - report_changed
+        - alert_changed
+    LiveEvent:
+      type: object
+      description: A message from the server on `/live`, sent after the change commits.
+      required:
+        - type
+      properties:
+        type:
+          $ref: "#/components/schemas/LiveEventType"
+        id:
+          $ref: "#/components/schemas/Id"
+        zoneId:
+          $ref: "#/components/schemas/Id"
+    Language:
+      type: string
+      enum:
+        - en
+        - hi
+        - kn
+        - mr
+        - ta
+        - bn
+    TextSize:
+      type: string
+      enum:
+        - standard
+        - large
+        - largest
+    DisplayName:
+      type: string
+      maxLength: 80
+    User:
+      type: object
+      required:
+        - id
+        - authSubject
+        - role
+        - displayName
+        - language
+        - highContrast
+        - textSize
+        - zoneIds
+        - reminderHour
+        - remindersEnabled
+        - isSuspended
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        authSubject:
+          type: string
+          description: The phone number or e-mail address that signs in.
+        role:
+          $ref: "#/components/schemas/Role"
+        displayName:
+          $ref: "#/components/schemas/DisplayName"
+        phone:
+          type: string
+        email:
+          type: string
+        language:
+          $ref: "#/components/schemas/Language"
+        highContrast:
+          type: boolean
+        textSize:
+          $ref: "#/components/schemas/TextSize"
+        homeAreaId:
+          $ref: "#/components/schemas/Id"
+        zoneIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        pushToken:
+          type: string
+        reminderHour:
+          type: integer
+          minimum: 0
+          maximum: 23
+        remindersEnabled:
+          type: boolean
+        isSuspended:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        lastSignInAt:
+          type: string
+          format: date-time
+    ProfileUpdate:
+      type: object
+      properties:
+        displayName:
+          $ref: "#/components/schemas/DisplayName"
+        language:
+          $ref: "#/components/schemas/Language"
+        highContrast:
+          type: boolean
+        textSize:
+          $ref: "#/components/schemas/TextSize"
+        homeAreaId:
+          $ref: "#/components/schemas/Id"
+        pushToken:
+          type: string
+          maxLength: 512
+        reminderHour:
+          type: integer
+          minimum: 0
+          maximum: 23
+        remindersEnabled:
+          type: boolean
     MediaUrl:
       type: string
       maxLength: 512
@@ -1166,6 +1472,85 @@ components:
           $ref: "#/components/schemas/MediaKind"
         url:
           $ref: "#/components/schemas/MediaUrl"
+    NotificationKind:
+      type: string
+      description: Clients translate the kind with `params`. Kinds about a report or
+        task have `reportId`, `reference` and `category`; kinds about a task
+        have `taskId` too; kinds about an alert have `alertId`; kinds about a
+        facility have `facilityId` and `facilityName`.
+      enum:
+        - report_assigned
+        - report_in_progress
+        - report_resolved
+        - report_rejected
+        - report_reopened
+        - report_withdrawn
+        - task_assigned
+        - task_cancelled
+        - alert_acknowledged
+        - alert_escalated
+        - facility_dirty
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - params
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        params:
+          type: object
+          additionalProperties: true
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - unreadCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        unreadCount:
+          type: integer
+    NotificationFeed:
+      type: object
+      required:
+        - items
+        - position
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        position:
+          type: integer
+          format: int64
+        hasMore:
+          type: boolean
+    NotificationSelection:
+      type: object
+      properties:
+        ids:
+          type: array
+          description: Absent means all of the caller's notifications.
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/Id"
     RatingInput:
       type: object
       required:
@@ -2170,6 +2555,59 @@ components:
           $ref: "#/components/schemas/Longitude"
         capturedAt:
           $ref: "#/components/schemas/CapturedAt"
+    UserZoneIds:
+      type: array
+      description: The zones of a worker or supervisor. Other roles keep none.
+      maxItems: 1000
+      items:
+        $ref: "#/components/schemas/Id"
+    UserRegistration:
+      type: object
+      required:
+        - destination
+        - displayName
+        - role
+        - zoneIds
+      properties:
+        destination:
+          $ref: "#/components/schemas/Destination"
+        displayName:
+          $ref: "#/components/schemas/DisplayName"
+        role:
+          $ref: "#/components/schemas/Role"
+        zoneIds:
+          $ref: "#/components/schemas/UserZoneIds"
+    UserUpdate:
+      type: object
+      required:
+        - displayName
+        - role
+        - zoneIds
+        - isSuspended
+      properties:
+        displayName:
+          $ref: "#/components/schemas/DisplayName"
+        role:
+          $ref: "#/components/schemas/Role"
+        zoneIds:
+          $ref: "#/components/schemas/UserZoneIds"
+        isSuspended:
+          type: boolean
+    UserPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/User"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
     PolygonType:
       type: string
       enum:
@@ -2647,6 +3085,81 @@ paths:
           description: Done.
         default:
           $ref: "#/components/responses/Problem"
+  /audit-log:
+    get:
+      operationId: listAuditEntries
+      summary: List the audit log, newest first
+      tags:
+        - audit
+      x-roles:
+        - admin
+      parameters:
+        - name: action
+          in: query
+          schema:
+            $ref: "#/components/schemas/AuditAction"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEntryPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/otp/request:
+    post:
+      operationId: requestOtp
+      summary: Send a sign-in code by SMS or e-mail
+      description: "Known and unknown accounts get the same response. Errors:
+        `validation_failed` (`destination` is `invalid` or
+        `unsupported_country`), `rate_limited` (`retryAfterSeconds`),
+        `otp_channel_unavailable` (`channel`) and `otp_send_failed`."
+      tags:
+        - auth
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OtpRequest"
+      responses:
+        "200":
+          description: The gateway accepted the message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OtpChallenge"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/otp/verify:
+    post:
+      operationId: verifyOtp
+      summary: Exchange a sign-in code for a session token
+      description: "The first sign-in creates a citizen account. Errors:
+        `otp_incorrect` (422, `attemptsLeft`), `otp_expired` (422),
+        `otp_attempts_exceeded` (429) and `account_suspended` (403)."
+      tags:
+        - auth
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OtpVerification"
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
   /citations:
     get:
       operationId: listCitations
@@ -3012,6 +3525,47 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Report"
+        default:
+          $ref: "#/components/responses/Problem"
+  /config:
+    get:
+      operationId: getConfig
+      summary: Get the deployment's public settings
+      tags:
+        - config
+      security: []
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublicConfig"
+        default:
+          $ref: "#/components/responses/Problem"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the server process responds
+      description: HEAD works too. The check touches no database.
+      tags:
+        - config
+      security: []
+      responses:
+        "204":
+          description: The server responds.
+        default:
+          $ref: "#/components/responses/Problem"
+  /ready:
+    get:
+      operationId: getReadiness
+      summary: Check that the server can reach its database
+      tags:
+        - config
+      security: []
+      responses:
+        "204":
+          description: The server can take requests.
         default:
           $ref: "#/components/responses/Problem"
   /reports/nearby:
@@ -3525,6 +4079,74 @@ paths:
           description: Done.
         default:
           $ref: "#/components/responses/Problem"
+  /me:
+    get:
+      operationId: getMe
+      summary: Get the caller's profile
+      tags:
+        - account
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateMe
+      summary: Change the caller's profile
+      description: Absent fields keep their values.
+      tags:
+        - account
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileUpdate"
+      responses:
+        "200":
+          description: The changed profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/deletion:
+    post:
+      operationId: requestDeletion
+      summary: Request the deletion of the caller's data
+      description: The caller's tokens stop working at once, and a job erases the data
+        within 24 hours. The last administrator gets 409 `last_admin`.
+      tags:
+        - account
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: The deletion is scheduled.
+        default:
+          $ref: "#/components/responses/Problem"
   /media:
     post:
       operationId: uploadMedia
@@ -3598,6 +4220,84 @@ paths:
           description: The byte range that the `Range` header names.
         "304":
           description: The cached copy is current.
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller's notifications, newest first
+      tags:
+        - notifications
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of notifications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/feed:
+    get:
+      operationId: getNotificationFeed
+      summary: Get the unread notifications after a feed position, oldest first
+      description: A notification gets its position after its transaction commits, so
+        a client that persists `position` sees each one exactly once.
+      tags:
+        - notifications
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - name: after
+          in: query
+          description: The `position` of the previous response. The default is 0.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The notifications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationFeed"
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark notifications as read
+      tags:
+        - notifications
+      x-roles:
+        - citizen
+        - worker
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NotificationSelection"
+      responses:
+        "204":
+          description: The notifications are read.
         default:
           $ref: "#/components/responses/Problem"
   /facilities/{id}/ratings:
@@ -4276,6 +4976,107 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Task"
+        default:
+          $ref: "#/components/responses/Problem"
+  /users:
+    get:
+      operationId: listUsers
+      summary: List accounts, newest first
+      tags:
+        - users
+      x-roles:
+        - admin
+      parameters:
+        - name: search
+          in: query
+          description: Part of a name, phone number or e-mail address.
+          schema:
+            type: string
+            maxLength: 254
+        - name: role
+          in: query
+          schema:
+            $ref: "#/components/schemas/Role"
+        - name: zoneId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of accounts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: registerUser
+      summary: Register staff before their first sign-in
+      description: A `destination` that has an account gets the field error `duplicate`.
+      tags:
+        - users
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserRegistration"
+      responses:
+        "201":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /users/{id}:
+    put:
+      operationId: updateUser
+      summary: Change an account's name, role, zones or suspension
+      description: Demoting or suspending the last administrator gets 409 `last_admin`.
+      tags:
+        - users
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserUpdate"
+      responses:
+        "200":
+          description: The changed account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteUser
+      summary: Request the deletion of an account on its holder's behalf
+      tags:
+        - users
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: The deletion is scheduled.
         default:
           $ref: "#/components/responses/Problem"
   /zones:
