@@ -43,6 +43,9 @@ paths:
         - name: size
           in: query
           schema: {$ref: '#/components/schemas/MediaSize'}
+        - name: Range
+          in: header
+          schema: {type: string, maxLength: 64}
       responses:
         '200':
           description: The file.
@@ -53,8 +56,6 @@ paths:
               schema: {type: string, format: binary}
         '206':
           description: The byte range that the `Range` header names.
-        '304':
-          description: The cached copy is current.
         default: {$ref: '#/components/responses/Problem'}
 components:
   schemas:

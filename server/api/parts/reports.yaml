@@ -119,6 +119,11 @@ components:
         - invalid_transition
         - reopen_period_expired
         - reopen_limit_reached
+    NotificationKind:
+      enum:
+        - report_merged
+        - report_escalated
+        - task_released
     ReportCategory:
       type: string
       enum:
