@@ -1720,6 +1720,9 @@ components:
         - alert_acknowledged
         - alert_escalated
         - facility_dirty
+        - report_merged
+        - report_escalated
+        - task_released
     Notification:
       type: object
       required:
@@ -4548,6 +4551,11 @@ paths:
           in: query
           schema:
             $ref: "#/components/schemas/MediaSize"
+        - name: Range
+          in: header
+          schema:
+            type: string
+            maxLength: 64
       responses:
         "200":
           description: The file.
@@ -4562,8 +4570,6 @@ paths:
                 format: binary
         "206":
           description: The byte range that the `Range` header names.
-        "304":
-          description: The cached copy is current.
         default:
           $ref: "#/components/responses/Problem"
   /notifications:

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 CREATE SEQUENCE report_reference_sequence MAXVALUE 1073741823;
 
 -- Six characters of Crockford's base 32. Multiplication by an odd number is a
@@ -43,6 +41,8 @@ CREATE TABLE reports (
     address            text NOT NULL,
     source             text NOT NULL DEFAULT 'citizen' CHECK (source IN ('citizen', 'system', 'open311')),
     author_id          uuid REFERENCES users ON DELETE SET NULL,
+    -- The Idempotency-Key of the submission, by which the app matches its queued copy.
+    client_id          text,
     facility_id        uuid REFERENCES facilities ON DELETE SET NULL,
     -- A merged report mirrors the status of this report. Lists and metrics skip it.
     merged_into_id     uuid REFERENCES reports,
@@ -112,6 +112,8 @@ CREATE TABLE task_releases (
     released_at timestamptz NOT NULL,
     PRIMARY KEY (task_id, worker_id)
 );
+
+CREATE INDEX task_releases_worker_index ON task_releases (worker_id);
 
 CREATE TABLE status_events (
     id           uuid NOT NULL,

@@ -243,6 +243,9 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         reference: {type: string, example: 7K3M9Q}
+        clientId:
+          type: string
+          description: The Idempotency-Key that created the report. For the author only.
         source: {$ref: '#/components/schemas/ReportSource'}
         facilityId: {$ref: '#/components/schemas/Id'}
         category: {$ref: '#/components/schemas/ReportCategory'}

@@ -23,17 +23,11 @@ const (
 	jpegQuality         = 80
 )
 
-// photoProcessor bounds the memory of concurrent uploads by their decoded size.
-type photoProcessor struct {
-	pixelBudget *semaphore.Weighted
-}
+// pixelBudget bounds the memory of the process however many uploads arrive at once.
+var pixelBudget = semaphore.NewWeighted(maxPixelCount)
 
-func newPhotoProcessor() photoProcessor {
-	return photoProcessor{pixelBudget: semaphore.NewWeighted(maxPixelCount)}
-}
-
-// normalize converts a JPEG or PNG file to an upright JPEG without metadata, and a thumbnail.
-func (p photoProcessor) normalize(ctx context.Context, content []byte) (normalizedFile, error) {
+// normalizePhoto converts a JPEG or PNG file to an upright JPEG without metadata, and a thumbnail.
+func normalizePhoto(ctx context.Context, content []byte) (normalizedFile, error) {
 	header, _, err := image.DecodeConfig(bytes.NewReader(content))
 	if err != nil {
 		return normalizedFile{}, newInvalidFileError("file has an invalid image header: %v", err)
@@ -43,10 +37,10 @@ func (p photoProcessor) normalize(ctx context.Context, content []byte) (normaliz
 		return normalizedFile{}, newInvalidFileError(
 			"file declares %d x %d pixels; the range is 1 to %d pixels", header.Width, header.Height, maxPixelCount)
 	}
-	if err := p.pixelBudget.Acquire(ctx, pixelCount); err != nil {
+	if err := pixelBudget.Acquire(ctx, pixelCount); err != nil {
 		return normalizedFile{}, err
 	}
-	defer p.pixelBudget.Release(pixelCount)
+	defer pixelBudget.Release(pixelCount)
 
 	photo, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {

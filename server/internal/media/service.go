@@ -21,16 +21,10 @@ const expiryBatchSize = 500
 
 // Service keeps the media table and the Store in agreement.
 type Service struct {
-	db     *database.DB
-	store  Store
-	signer *Signer
-	clock  clock.Clock
-	photos photoProcessor
-}
-
-// NewService returns a Service.
-func NewService(db *database.DB, store Store, signer *Signer, clock clock.Clock) *Service {
-	return &Service{db: db, store: store, signer: signer, clock: clock, photos: newPhotoProcessor()}
+	DB     *database.DB
+	Store  Store
+	Signer *Signer
+	Clock  clock.Clock
 }
 
 // File is a stored file that is ready to be served.
@@ -43,12 +37,12 @@ type File struct {
 
 // Download returns the file of a signed URL.
 func (s *Service) Download(ctx context.Context, id uuid.UUID, params api.DownloadMediaParams) (File, error) {
-	if !s.signer.isValid(id, params.Expires, params.Signature) {
+	if !s.Signer.isValid(id, params.Expires, params.Signature) {
 		return File{}, apperror.Forbidden("the signature of media %s is invalid or has expired", id)
 	}
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	var kind api.MediaKind
-	err := s.db.QueryRow(ctx,
+	err := s.DB.QueryRow(ctx,
 		`SELECT kind FROM media WHERE id = $1 AND (expires_at IS NULL OR expires_at > $2)`, id, now).Scan(&kind)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return File{}, apperror.NotFound("media", id)
@@ -74,7 +68,7 @@ func (s *Service) Download(ctx context.Context, id uuid.UUID, params api.Downloa
 
 // Read returns the content of a file, or an error that wraps fs.ErrNotExist. It checks no access.
 func (s *Service) Read(ctx context.Context, id uuid.UUID, size api.MediaSize) ([]byte, error) {
-	content, err := s.store.Get(ctx, buildKey(id, size))
+	content, err := s.Store.Get(ctx, buildKey(id, size))
 	if err != nil {
 		return nil, fmt.Errorf("read media %s: %w", id, err)
 	}
@@ -85,8 +79,8 @@ func (s *Service) Read(ctx context.Context, id uuid.UUID, size api.MediaSize) ([
 // store failure is retried by the next run.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	for {
-		ids, err := database.CollectRows(ctx, s.db, pgx.RowTo[uuid.UUID],
-			`SELECT id FROM media WHERE expires_at <= $1 LIMIT $2`, s.clock.Now(), expiryBatchSize)
+		ids, err := database.CollectRows(ctx, s.DB, pgx.RowTo[uuid.UUID],
+			`SELECT id FROM media WHERE expires_at <= $1 LIMIT $2`, s.Clock.Now(), expiryBatchSize)
 		if err != nil {
 			return fmt.Errorf("select expired media: %w", err)
 		}
@@ -98,7 +92,7 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 				return fmt.Errorf("delete content of media %s: %w", id, err)
 			}
 		}
-		if _, err := s.db.Exec(ctx, `DELETE FROM media WHERE id = ANY($1)`, ids); err != nil {
+		if _, err := s.DB.Exec(ctx, `DELETE FROM media WHERE id = ANY($1)`, ids); err != nil {
 			return fmt.Errorf("delete expired media: %w", err)
 		}
 	}
@@ -106,8 +100,8 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 
 func (s *Service) deleteContent(ctx context.Context, id uuid.UUID) error {
 	return errors.Join(
-		s.store.Delete(ctx, buildKey(id, api.MediaSizeFull)),
-		s.store.Delete(ctx, buildKey(id, api.MediaSizeThumbnail)))
+		s.Store.Delete(ctx, buildKey(id, api.MediaSizeFull)),
+		s.Store.Delete(ctx, buildKey(id, api.MediaSizeThumbnail)))
 }
 
 // buildKey spreads files over 256 directories by the last byte of the id, which is random.

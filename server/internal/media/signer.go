@@ -24,20 +24,16 @@ const (
 
 // Signer issues the URLs that grant access to files. Whoever may see a record gets its URLs.
 type Signer struct {
-	baseURL string
-	key     []byte
-	clock   clock.Clock
-}
-
-// NewSigner returns a Signer for the server at publicURL.
-func NewSigner(publicURL string, key []byte, clock clock.Clock) *Signer {
-	return &Signer{baseURL: strings.TrimSuffix(publicURL, "/"), key: key, clock: clock}
+	PublicURL string
+	Key       []byte
+	Clock     clock.Clock
 }
 
 // SignURL returns the URL of a file.
 func (s *Signer) SignURL(id uuid.UUID) string {
-	expires := s.clock.Now().Truncate(urlRotationPeriod).Add(urlRotationPeriod + minURLLifetime).Unix()
-	return fmt.Sprintf("%s/media/%s?expires=%d&signature=%s", s.baseURL, id, expires, s.computeSignature(id, expires))
+	expires := s.Clock.Now().Truncate(urlRotationPeriod).Add(urlRotationPeriod + minURLLifetime).Unix()
+	return fmt.Sprintf("%s/media/%s?expires=%d&signature=%s",
+		strings.TrimSuffix(s.PublicURL, "/"), id, expires, s.computeSignature(id, expires))
 }
 
 // SignURLs returns the URL of each file. The result is never nil.
@@ -66,11 +62,11 @@ func (s *Signer) SignThumbnailURL(photoIDs []uuid.UUID) *string {
 }
 
 func (s *Signer) isValid(id uuid.UUID, expires int64, signature string) bool {
-	return s.clock.Now().Unix() < expires && hmac.Equal([]byte(signature), []byte(s.computeSignature(id, expires)))
+	return s.Clock.Now().Unix() < expires && hmac.Equal([]byte(signature), []byte(s.computeSignature(id, expires)))
 }
 
 func (s *Signer) computeSignature(id uuid.UUID, expires int64) string {
-	mac := hmac.New(sha256.New, s.key)
+	mac := hmac.New(sha256.New, s.Key)
 	mac.Write(fmt.Appendf(nil, "media:%s:%d", id, expires))
 	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil)[:signatureLength])
 }

@@ -41,10 +41,10 @@ func (s *Service) Upload(ctx context.Context, uploaderID uuid.UUID, form *multip
 	if err != nil {
 		return api.Media{}, err
 	}
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	var uploadCount int
 	var oldestUploadTime *time.Time
-	err = s.db.QueryRow(ctx, `SELECT count(*), min(created_at) FROM media WHERE uploader_id = $1 AND created_at > $2`,
+	err = s.DB.QueryRow(ctx, `SELECT count(*), min(created_at) FROM media WHERE uploader_id = $1 AND created_at > $2`,
 		uploaderID, now.Add(-time.Hour)).Scan(&uploadCount, &oldestUploadTime)
 	if err != nil {
 		return api.Media{}, fmt.Errorf("count recent uploads: %w", err)
@@ -78,7 +78,7 @@ func readFilePart(form *multipart.Reader) ([]byte, error) {
 // Save validates and stores a file, which expires unless it is attached. The content is stored
 // before the row, so that a failure leaves no record of a missing file.
 func (s *Service) Save(ctx context.Context, uploaderID uuid.UUID, content []byte) (api.Media, error) {
-	file, err := s.normalize(ctx, content)
+	file, err := normalizeFile(ctx, content)
 	if err != nil {
 		return api.Media{}, err
 	}
@@ -92,23 +92,23 @@ func (s *Service) Save(ctx context.Context, uploaderID uuid.UUID, content []byte
 		}
 		return api.Media{}, err
 	}
-	return api.Media{ID: id, Kind: file.kind, URL: s.signer.SignURL(id)}, nil
+	return api.Media{ID: id, Kind: file.kind, URL: s.Signer.SignURL(id)}, nil
 }
 
-func (s *Service) normalize(ctx context.Context, content []byte) (normalizedFile, error) {
+func normalizeFile(ctx context.Context, content []byte) (normalizedFile, error) {
 	if isMP4(content) {
 		return normalizeVoiceNote(content)
 	}
 	if contentType := http.DetectContentType(content); contentType == "image/jpeg" || contentType == "image/png" {
-		return s.photos.normalize(ctx, content)
+		return normalizePhoto(ctx, content)
 	}
 	return normalizedFile{}, newUnsupportedTypeError()
 }
 
 func (s *Service) putContent(ctx context.Context, id uuid.UUID, file normalizedFile) error {
-	err := s.store.Put(ctx, buildKey(id, api.MediaSizeFull), file.content)
+	err := s.Store.Put(ctx, buildKey(id, api.MediaSizeFull), file.content)
 	if err == nil && file.thumbnail != nil {
-		err = s.store.Put(ctx, buildKey(id, api.MediaSizeThumbnail), file.thumbnail)
+		err = s.Store.Put(ctx, buildKey(id, api.MediaSizeThumbnail), file.thumbnail)
 	}
 	if err != nil {
 		slog.ErrorContext(ctx, "store media", "mediaId", id, "error", err)
@@ -118,9 +118,9 @@ func (s *Service) putContent(ctx context.Context, id uuid.UUID, file normalizedF
 }
 
 func (s *Service) insertRow(ctx context.Context, id, uploaderID uuid.UUID, file normalizedFile) error {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	digest := sha256.Sum256(file.content)
-	_, err := s.db.Exec(ctx, `
+	_, err := s.DB.Exec(ctx, `
 		INSERT INTO media (id, uploader_id, kind, byte_size, sha256, duration_seconds, created_at, expires_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
 		id, uploaderID, file.kind, len(file.content), digest[:], file.durationSeconds, now, now.Add(unattachedLifetime))
