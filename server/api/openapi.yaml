@@ -2107,6 +2107,9 @@ components:
         reference:
           type: string
           example: 7K3M9Q
+        clientId:
+          type: string
+          description: The Idempotency-Key that created the report. For the author only.
         source:
           $ref: "#/components/schemas/ReportSource"
         facilityId:
