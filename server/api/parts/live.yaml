@@ -14,8 +14,8 @@ components:
     LiveEventType:
       type: string
       description: >-
-        `ready` follows authentication, and repeats if events may have been
-        lost: refetch on each one. `notification` goes to its recipient, who
+        `ready` follows authentication; refetch then, because events are not
+        replayed. `notification` goes to its recipient, who
         then reads `/notifications/feed`. The others go to administrators, to
         the supervisors of `zoneId` (all of them if it is absent), and to the
         users that the change concerns.

@@ -112,3 +112,11 @@ func (t *Transaction) runAtomically(ctx context.Context, work func(context.Conte
 	}
 	return nil
 }
+
+// LockName waits for an advisory lock on name, and holds it until the transaction ends.
+func LockName(ctx context.Context, tx pgx.Tx, name string) error {
+	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, name); err != nil {
+		return fmt.Errorf("take advisory lock: %w", err)
+	}
+	return nil
+}
