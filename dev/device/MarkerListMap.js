@@ -1,4 +1,4 @@
-import React, {useImperativeHandle} from 'react';
+import {useImperativeHandle} from 'react';
 import {Pressable, View} from 'react-native';
 
 /**

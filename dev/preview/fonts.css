@@ -22,4 +22,3 @@
   font-family: PlusJakartaSans-ExtraBold;
   src: url('@expo-google-fonts/plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf');
 }
-

@@ -16,6 +16,7 @@ export function createEmitter() {
         listeners.delete(listener);
       };
     },
-    emit: value => Promise.all([...listeners].map(listener => listener(value))),
+    emit: value =>
+      Promise.all([...listeners].map(async listener => listener(value))),
   };
 }

@@ -71,8 +71,7 @@
 /**
  * `undetermined`: a request can show the system prompt. `denied`: the user
  * refused, and a request may prompt again. `blocked`: only the system settings
- * can grant it. Android reports `denied` and `blocked` only from a request.
- * The gallery is the system picker, which needs no permission.
+ * can grant it. The gallery is the system picker, which needs no permission.
  *
  * @typedef {'location' | 'camera' | 'microphone' | 'notifications'} PermissionName
  * @typedef {'granted' | 'undetermined' | 'denied' | 'blocked'} PermissionStatus
@@ -248,7 +247,9 @@
  * @property {(point: Point) => void} [onDragEnd] Makes the marker draggable,
  *   after a long press on a phone. The marker then returns to `lat` and `lon`,
  *   so the caller may limit the move. Offer the map's `onPress` as well.
- *
+ */
+
+/**
  * @typedef {object} MapViewProps
  * @property {MapRegion} initialRegion
  * @property {string} accessibilityLabel
@@ -258,7 +259,7 @@
  * @property {boolean} [isHighContrast]
  * @property {MapMarker[]} [markers]
  * @property {Point & {radiusM: number, strokeColor: string, fillColor: string}} [circle]
- * @property {{points: Point[], color: string}} [line] Dashed.
+ * @property {{points: Point[], color: string}} [line] Dashed, except on iOS.
  * @property {Point} [userPosition] Drawn as a dot. Starts no location watch.
  * @property {(point: Point) => void} [onPress]
  * @property {(region: MapRegion) => void} [onRegionChange] Called after the

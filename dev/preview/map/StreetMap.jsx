@@ -17,7 +17,12 @@ const zoomPerWheelPixel = 1.002;
 const maxRegionDegrees = 20;
 
 function Viewport({region, setRegion, size, colors, mapProps}) {
-  const {isInteractive = true, markers = [], onPress, onRegionChange} = mapProps;
+  const {
+    isInteractive = true,
+    markers = [],
+    onPress,
+    onRegionChange,
+  } = mapProps;
   const canvas = useRef(null);
   const restingCamera = fitRegion(region, size);
 

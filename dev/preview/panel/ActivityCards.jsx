@@ -31,7 +31,9 @@ export function InboxCard() {
   return (
     <Card icon={Inbox} title="Codes and messages">
       <EntryList
-        entries={(messages ?? []).slice(0, maxMessageCount).map(describeMessage)}
+        entries={(messages ?? [])
+          .slice(0, maxMessageCount)
+          .map(describeMessage)}
         emptyText={
           messages
             ? 'Sign-in codes and alerts to help centers appear here.'

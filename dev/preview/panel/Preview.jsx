@@ -1,10 +1,6 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
 import {AccountsCard} from './AccountsCard';
-import {
-  HandoffsCard,
-  InboxCard,
-  NotificationsCard,
-} from './ActivityCards';
+import {HandoffsCard, InboxCard, NotificationsCard} from './ActivityCards';
 import {AppCard} from './AppCard';
 import {PositionCard} from './PositionCard';
 import {PermissionsCard, SystemCard} from './SettingsCards';

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import App from '../../../app/App';
-import {getRuntime, runBackgroundSync} from '../../../app/src/services/runtime';
+import {runBackgroundSync} from '../../../app/src/services/backgroundSync';
+import {getRuntime} from '../../../app/src/services/runtime';
 import {createPreviewDevice} from './createPreviewDevice';
 import './phone.css';
 import {SystemBars} from './SystemBars';
@@ -11,7 +12,7 @@ await runtime.ready;
 device.background.registerTask(() => runBackgroundSync(device));
 
 // The scripting interface for the control panel and e2e/support/phone.js.
-window.phone = {...controls, runtime};
+window.phone = {...controls, device, runtime};
 window.parent.postMessage('phone-ready', window.location.origin);
 
 createRoot(document.getElementById('root')).render(
