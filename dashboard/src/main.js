@@ -1,0 +1,3 @@
+import {renderDashboard} from './renderDashboard';
+
+renderDashboard({apiUrl: window.location.origin});

@@ -1,0 +1,47 @@
+import {Compass, RotateCw, TriangleAlert} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import {Navigate} from 'react-router';
+
+import {Button} from '../components/Button';
+import {EmptyState} from '../components/EmptyState';
+import {Page} from '../components/Page';
+
+/** Opens the first page. */
+export function StartPage() {
+  return <Navigate to="/complaints" replace />;
+}
+
+/** Shown for an unknown URL, and for a page that the user's role may not open. */
+export function NotFoundPage() {
+  const {t} = useTranslation('shell');
+  return (
+    <Page title={t('appName')}>
+      <EmptyState
+        icon={Compass}
+        title={t('notFound.title')}
+        description={t('notFound.description')}
+        action={<Button to="/complaints">{t('notFound.action')}</Button>}
+      />
+    </Page>
+  );
+}
+
+/** Shown when a page throws, or when a release has replaced its bundle. */
+export function CrashPage() {
+  const {t} = useTranslation('shell');
+  return (
+    <Page title={t('appName')}>
+      <EmptyState
+        isError
+        icon={TriangleAlert}
+        title={t('crash.title')}
+        description={t('crash.description')}
+        action={
+          <Button icon={RotateCw} onClick={() => window.location.reload()}>
+            {t('crash.action')}
+          </Button>
+        }
+      />
+    </Page>
+  );
+}
