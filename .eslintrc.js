@@ -92,7 +92,11 @@ module.exports = {
       files: ['dashboard/**', 'dev/dashboard/**', 'dev/preview/**'],
       env: {browser: true},
       extends: ['plugin:jsx-a11y/recommended'],
-      rules: {'react-native/no-inline-styles': 'off'},
+      rules: {
+        'react-native/no-inline-styles': 'off',
+        // A scrolling region must be focusable for the keyboard to scroll it.
+        'jsx-a11y/no-noninteractive-tabindex': ['error', {roles: ['region']}],
+      },
     },
     {
       files: ['*.mjs', '*.config.js', '.*.js', ...testFiles],
