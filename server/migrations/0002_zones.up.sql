@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- import_key, here and in the other reference tables, identifies the file row
 -- that a record came from, so that importing the file again updates it.
 -- Archiving a record clears its import_key.
@@ -7,6 +5,8 @@ CREATE TABLE zones (
     id                    uuid PRIMARY KEY,
     name                  text NOT NULL,
     polygon               geometry(MultiPolygon, 4326) NOT NULL CHECK (NOT ST_IsEmpty(polygon)),
+    -- The polygon simplified to about 5 m, for maps.
+    outline               geometry NOT NULL GENERATED ALWAYS AS (ST_SimplifyPreserveTopology(polygon, 0.00005)) STORED,
     area_square_meters    double precision NOT NULL GENERATED ALWAYS AS (ST_Area(polygon::geography, false)) STORED,
     sla_hours             integer NOT NULL DEFAULT 48 CHECK (sla_hours > 0),
     auto_assign           boolean NOT NULL DEFAULT false,

@@ -9,7 +9,7 @@ CREATE TABLE facilities (
     hours         text NOT NULL DEFAULT '',
     accessibility text[] NOT NULL DEFAULT '{}'
         CHECK (accessibility <@ ARRAY['wheelchair', 'ramp', 'braille', 'female_attendant']),
-    source_id     uuid REFERENCES citations,
+    source_id     uuid REFERENCES citations ON DELETE SET NULL,
     -- Set by an admin; the next rating clears it.
     manual_status text CHECK (manual_status IN ('clean', 'needs_attention', 'dirty')),
     -- These three summarize the facility's rows in ratings.
@@ -24,21 +24,29 @@ CREATE INDEX facilities_zone_index ON facilities (zone_id);
 CREATE INDEX facilities_source_index ON facilities (source_id);
 CREATE INDEX facilities_name_index ON facilities (lower(name), id) WHERE archived_at IS NULL;
 
--- One partial index per filter keeps a nearest-first scan short however rare
+-- Map viewports are read from this index alone.
+CREATE INDEX facilities_viewport_index ON facilities (lat, lon) INCLUDE (type, accessibility) WHERE archived_at IS NULL;
+
+-- One partial index per filter keeps a nearest-first scan short, however rare
 -- the matching rows are.
 CREATE INDEX facilities_location_index ON facilities USING gist (location) WHERE archived_at IS NULL;
 CREATE INDEX facilities_wheelchair_index ON facilities USING gist (location)
     WHERE archived_at IS NULL AND 'wheelchair' = ANY (accessibility);
-CREATE INDEX facilities_toilet_index ON facilities USING gist (location)
-    WHERE archived_at IS NULL AND type = 'toilet';
-CREATE INDEX facilities_water_point_index ON facilities USING gist (location)
-    WHERE archived_at IS NULL AND type = 'water_point';
-CREATE INDEX facilities_urinal_index ON facilities USING gist (location)
-    WHERE archived_at IS NULL AND type = 'urinal';
-CREATE INDEX facilities_medical_booth_index ON facilities USING gist (location)
-    WHERE archived_at IS NULL AND type = 'medical_booth';
-CREATE INDEX facilities_helpdesk_index ON facilities USING gist (location)
-    WHERE archived_at IS NULL AND type = 'helpdesk';
+
+DO $$
+DECLARE
+    facility_type text;
+BEGIN
+    FOREACH facility_type IN ARRAY ARRAY['toilet', 'water_point', 'urinal', 'medical_booth', 'helpdesk'] LOOP
+        EXECUTE format($index$
+            CREATE INDEX facilities_%1$s_index ON facilities USING gist (location)
+                WHERE archived_at IS NULL AND type = %1$L;
+            CREATE INDEX facilities_%1$s_wheelchair_index ON facilities USING gist (location)
+                WHERE archived_at IS NULL AND type = %1$L AND 'wheelchair' = ANY (accessibility);
+        $index$, facility_type);
+    END LOOP;
+END
+$$;
 
 CREATE TABLE ratings (
     id                uuid PRIMARY KEY,

@@ -9,7 +9,7 @@ CREATE TABLE help_centers (
     phone       text NOT NULL,
     -- E.164.
     sms_number  text NOT NULL,
-    source_id   uuid REFERENCES citations,
+    source_id   uuid REFERENCES citations ON DELETE SET NULL,
     import_key  text UNIQUE,
     archived_at timestamptz
 );

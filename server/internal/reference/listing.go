@@ -1,0 +1,37 @@
+package reference
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/geo"
+)
+
+// SortKey is the page key of a list ordered by distance or by name, and then by id.
+type SortKey struct {
+	DistanceMeters *float64  `json:"distance,omitempty"`
+	Name           string    `json:"name,omitempty"`
+	ID             uuid.UUID `json:"id"`
+}
+
+// NewSortKey returns the key of a row, by distance if it has one and else by name.
+func NewSortKey(id uuid.UUID, name string, distanceMeters *float64) SortKey {
+	if distanceMeters != nil {
+		return SortKey{DistanceMeters: distanceMeters, ID: id}
+	}
+	return SortKey{Name: name, ID: id}
+}
+
+// BindPoint binds the coordinates of point, and returns the SQL of the point as a geography.
+func BindPoint(conditions *database.Conditions, point geo.Point) string {
+	return "ST_Point(" + conditions.Bind(point.Lon) + ", " + conditions.Bind(point.Lat) + ", 4326)::geography"
+}
+
+// CountRows returns the number of rows of tables, a FROM clause, that match conditions.
+func CountRows(ctx context.Context, querier database.Querier, tables string, conditions database.Conditions) (int, error) {
+	var rowCount int
+	err := querier.QueryRow(ctx, `SELECT count(*) FROM `+tables+` WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&rowCount)
+	return rowCount, err
+}
