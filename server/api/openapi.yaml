@@ -4176,7 +4176,7 @@ paths:
       operationId: deleteFacility
       summary: Delete a facility
       description: Fails with `in_use` while it has an unresolved cleaning report. A
-        facility with ratings or closed reports is archived.
+        facility with ratings is archived.
       tags:
         - facilities
       x-roles:
@@ -5455,6 +5455,7 @@ paths:
           $ref: "#/components/responses/Problem"
     post:
       operationId: createZone
+      x-max-body-bytes: 4194304
       summary: Create a zone
       description: Z coordinates are dropped and an invalid polygon is repaired. Areas
         and facilities move to the smallest zone that covers them.
@@ -5482,6 +5483,7 @@ paths:
   /zones/{id}:
     put:
       operationId: updateZone
+      x-max-body-bytes: 4194304
       summary: Edit a zone
       tags:
         - zones

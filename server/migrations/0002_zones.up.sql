@@ -1,6 +1,3 @@
--- import_key, here and in the other reference tables, identifies the file row
--- that a record came from, so that importing the file again updates it.
--- Archiving a record clears its import_key.
 CREATE TABLE zones (
     id                    uuid PRIMARY KEY,
     name                  text NOT NULL,
@@ -12,7 +9,6 @@ CREATE TABLE zones (
     auto_assign           boolean NOT NULL DEFAULT false,
     max_tasks_per_worker  integer NOT NULL DEFAULT 5 CHECK (max_tasks_per_worker > 0),
     start_timeout_minutes integer NOT NULL DEFAULT 120 CHECK (start_timeout_minutes > 0),
-    import_key            text UNIQUE,
     archived_at           timestamptz
 );
 
@@ -47,8 +43,7 @@ CREATE TABLE areas (
     name       text NOT NULL,
     lat        double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lon        double precision NOT NULL CHECK (lon BETWEEN -180 AND 180),
-    location   geography(Point, 4326) NOT NULL GENERATED ALWAYS AS (ST_Point(lon, lat, 4326)::geography) STORED,
-    import_key text UNIQUE
+    location   geography(Point, 4326) NOT NULL GENERATED ALWAYS AS (ST_Point(lon, lat, 4326)::geography) STORED
 );
 
 CREATE INDEX areas_zone_index ON areas (zone_id);

@@ -16,7 +16,6 @@ CREATE TABLE facilities (
     rating_count  integer NOT NULL DEFAULT 0,
     star_total    integer NOT NULL DEFAULT 0,
     last_rated_at timestamptz,
-    import_key    text UNIQUE,
     archived_at   timestamptz
 );
 

@@ -12,7 +12,6 @@ CREATE TABLE collection_slots (
     valid_from     date NOT NULL,
     valid_to       date CHECK (valid_to >= valid_from),
     source_id      uuid REFERENCES citations,
-    import_key     text UNIQUE,
     CHECK ((recurrence = 'nth_weekday') = (weeks_of_month <> '{}'))
 );
 

@@ -10,7 +10,6 @@ CREATE TABLE help_centers (
     -- E.164.
     sms_number  text NOT NULL,
     source_id   uuid REFERENCES citations ON DELETE SET NULL,
-    import_key  text UNIQUE,
     archived_at timestamptz
 );
 
@@ -31,6 +30,8 @@ CREATE TABLE alerts (
     channel          text NOT NULL DEFAULT 'online' CHECK (channel IN ('online', 'sms')),
     delivery_status  text NOT NULL DEFAULT 'pending' CHECK (delivery_status IN ('pending', 'sent', 'failed')),
     created_at       timestamptz NOT NULL,
+    -- Until this instant one job is sending the SMS, and no other job may.
+    leased_until     timestamptz,
     sent_at          timestamptz,
     acknowledged_at  timestamptz,
     acknowledged_by  uuid REFERENCES users ON DELETE SET NULL,
@@ -38,6 +39,7 @@ CREATE TABLE alerts (
 );
 
 CREATE INDEX alerts_user_index ON alerts (user_id, created_at DESC);
+CREATE INDEX alerts_acknowledger_index ON alerts (acknowledged_by);
 CREATE INDEX alerts_created_index ON alerts (created_at DESC, id DESC);
 CREATE INDEX alerts_unacknowledged_index ON alerts (created_at) WHERE acknowledged_at IS NULL;
 CREATE INDEX alerts_pending_index ON alerts (created_at) WHERE delivery_status = 'pending';

@@ -187,7 +187,7 @@ paths:
       summary: Delete a facility
       description: >-
         Fails with `in_use` while it has an unresolved cleaning report. A
-        facility with ratings or closed reports is archived.
+        facility with ratings is archived.
       tags: [facilities]
       x-roles: [admin]
       parameters:

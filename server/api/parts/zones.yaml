@@ -15,6 +15,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     post:
       operationId: createZone
+      x-max-body-bytes: 4194304
       summary: Create a zone
       description: >-
         Z coordinates are dropped and an invalid polygon is repaired. Areas and
@@ -38,6 +39,7 @@ paths:
   /zones/{id}:
     put:
       operationId: updateZone
+      x-max-body-bytes: 4194304
       summary: Edit a zone
       tags: [zones]
       x-roles: [admin]

@@ -16,6 +16,7 @@ import (
 	"saaf.app/server/api"
 	"saaf.app/server/internal/apperror"
 	"saaf.app/server/internal/audit"
+	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/database"
 )
 
@@ -40,7 +41,7 @@ func RequireUnused(ctx context.Context, querier database.Querier, id uuid.UUID, 
 func Archive(ctx context.Context, tx pgx.Tx, table string, id uuid.UUID, now time.Time) (string, error) {
 	var name string
 	err := tx.QueryRow(ctx, `
-		UPDATE `+table+` SET archived_at = $2, import_key = NULL
+		UPDATE `+table+` SET archived_at = $2
 		WHERE id = $1 AND archived_at IS NULL
 		RETURNING name`, id, now).Scan(&name)
 	return name, err
@@ -62,6 +63,7 @@ func DeleteUnlessReferenced(ctx context.Context, tx pgx.Tx, table string, id uui
 func AuditDeletion(ctx context.Context, tx pgx.Tx, recordType string, id uuid.UUID, name string, now time.Time) error {
 	return audit.Record(ctx, tx, audit.Entry{
 		Action:   api.AuditActionRecordDeleted,
+		ActorID:  auth.GetCaller(ctx).ID,
 		TargetID: id,
 		Details:  map[string]any{"type": recordType, "name": name},
 		At:       now,

@@ -3,14 +3,17 @@
 package reference
 
 import (
+	"context"
 	"errors"
 	"strings"
 
 	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/apperror"
+	"saaf.app/server/internal/database"
 	"saaf.app/server/internal/geo"
 )
 
@@ -47,9 +50,13 @@ func ParseOptionalPoint(lat, lon *float64) (*geo.Point, error) {
 // fieldsByColumn maps each foreign key column to the request field that sets it.
 var fieldsByColumn = map[string]string{"source_id": "sourceId", "area_id": "areaId", "zone_id": "zoneId"}
 
-// TranslateUnknownReference turns the foreign key violation of an INSERT or UPDATE into a field
-// error. It returns any other error unchanged.
-func TranslateUnknownReference(err error) error {
+// WriteRow runs an INSERT or UPDATE, and turns a foreign key violation into a field error. A failure
+// leaves the transaction of ctx usable.
+func WriteRow(ctx context.Context, db *database.DB, statement string, arguments ...any) error {
+	err := db.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+		_, err := tx.Exec(ctx, statement, arguments...)
+		return err
+	})
 	violation, ok := errors.AsType[*pgconn.PgError](err)
 	if !ok || violation.Code != pgerrcode.ForeignKeyViolation {
 		return err

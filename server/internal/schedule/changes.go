@@ -61,13 +61,13 @@ func (s *Service) saveChange(ctx context.Context, id uuid.UUID, input api.Schedu
 	if input.ZoneID != nil && input.AreaID != nil {
 		return change, apperror.InvalidField("zoneId", api.FieldErrorCodeInvalid, "zoneId must be absent when areaId is set")
 	}
-	_, err = s.DB.Exec(ctx, statement, id, input.Date.Time, unwrapDate(input.MovedTo), reason, input.ZoneID, input.AreaID)
-	if database.ViolatesConstraint(err, "schedule_changes_scope_key") {
+	err = reference.WriteRow(ctx, s.DB, statement, id, input.Date.Time, unwrapDate(input.MovedTo), reason, input.ZoneID, input.AreaID)
+	if database.IsViolation(err, "schedule_changes_scope_key") {
 		return change, apperror.InvalidField("date", api.FieldErrorCodeDuplicate,
 			"date %s already has a change with this zoneId and areaId", input.Date)
 	}
 	if err != nil {
-		return change, reference.TranslateUnknownReference(err)
+		return change, err
 	}
 	change, err = database.CollectOneRow(ctx, s.DB, scanChange, selectChanges+` WHERE c.id = $1`, id)
 	return change, reference.TranslateNoRows(err, "schedule change", id)

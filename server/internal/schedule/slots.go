@@ -88,10 +88,10 @@ func (s *Service) saveSlot(ctx context.Context, id uuid.UUID, input api.Collecti
 		return api.CollectionSlot{}, apperror.InvalidField("validTo", api.FieldErrorCodeBeforeStart,
 			"validTo %s is before validFrom %s", input.ValidTo, input.ValidFrom)
 	}
-	_, err = s.DB.Exec(ctx, statement, id, input.AreaID, input.Weekday, input.StartTime, input.WasteType,
+	err = reference.WriteRow(ctx, s.DB, statement, id, input.AreaID, input.Weekday, input.StartTime, input.WasteType,
 		recurrence, weeksOfMonth, input.ValidFrom.Time, unwrapDate(input.ValidTo), input.SourceID)
 	if err != nil {
-		return api.CollectionSlot{}, reference.TranslateUnknownReference(err)
+		return api.CollectionSlot{}, err
 	}
 	slot, err := database.CollectOneRow(ctx, s.DB, scanSlot, `SELECT `+slotColumns+` FROM `+slotTables+` WHERE s.id = $1`, id)
 	return slot, reference.TranslateNoRows(err, "collection slot", id)
