@@ -1,0 +1,31 @@
+import {toneColors} from '../../styles/theme';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Icon} from './Icon';
+import {Column, Row} from './layout';
+import {Text} from './Text';
+
+const cardTones = {accent: 'selected', warning: 'warning', danger: 'danger'};
+
+/**
+ * An inline message about the screen's state.
+ * @param {{tone?: keyof typeof toneColors, action?: {label: string, onPress: () => void}}} props
+ */
+export function Notice({tone = 'info', icon = 'info', title, message, action}) {
+  return (
+    <Card tone={cardTones[tone]} padding="md" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+      <Row gap="md" align={action ? 'flex-start' : 'center'}>
+        <Icon name={icon} color={toneColors[tone]} />
+        <Column gap="none" align="flex-start" isFlexible>
+          {title && <Text variant="bodyStrong">{title}</Text>}
+          {message && (
+            <Text variant="secondary" color="textPrimary">
+              {message}
+            </Text>
+          )}
+          {action && <Button variant="text" {...action} />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

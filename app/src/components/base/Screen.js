@@ -1,0 +1,76 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {spacing} from '@saaf/design-tokens';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {getColor} from '../../styles/theme';
+import {PullToRefresh} from './PullToRefresh';
+import {ScreenHeader} from './ScreenHeader';
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
+  padded: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+});
+
+const Background = styled.View`
+  flex: 1;
+  padding-top: ${({$topInset}) => $topInset}px;
+  background-color: ${getColor('background')};
+`;
+
+// Above the tab bar, the bottom padding keeps the footer clear of the raised camera button.
+const TabFooter = styled.View`
+  gap: ${spacing.sm}px;
+  padding: ${spacing.sm}px ${spacing.lg}px 20px;
+`;
+
+const Footer = styled.View`
+  gap: ${spacing.sm}px;
+  padding: ${spacing.md}px ${spacing.lg}px ${({$bottomInset}) => Math.max($bottomInset, spacing.lg)}px;
+  border-top-width: 1px;
+  border-top-color: ${getColor('divider')};
+  background-color: ${getColor('surface')};
+`;
+
+/**
+ * The frame of every screen: safe areas, header, keyboard avoidance and a pinned footer.
+ * @param {object} props
+ * @param {string} [props.title] Without it the screen has no header.
+ * @param {import('react').ReactNode} [props.banner] Spans the screen above the header.
+ * @param {import('react').ReactNode} [props.footer] The main actions, kept above the keyboard.
+ * @param {boolean} [props.isScrollable] Pass false when a child scrolls, such as a CachedList.
+ * @param {boolean} [props.isPadded] Adds the gutter, and a gap between children.
+ * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
+ */
+export function Screen({title, subtitle, headerRight, banner, footer, isScrollable = true, isPadded = true, onRefresh, scrollRef, children}) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const FooterContainer = isAboveTabBar ? TabFooter : Footer;
+  const contentBottomInset = isAboveTabBar || footer ? 0 : insets.bottom;
+
+  return (
+    // Edge-to-edge Android windows do not resize for the keyboard, so both platforms need padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Background $topInset={insets.top}>
+        {banner}
+        {title ? <ScreenHeader title={title} subtitle={subtitle} headerRight={headerRight} /> : null}
+        <View style={[styles.fill, {paddingBottom: contentBottomInset}]}>
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              contentContainerStyle={[styles.scrollContent, isPadded && styles.padded]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, isPadded && styles.padded]}>{children}</View>
+          )}
+        </View>
+        {footer ? <FooterContainer $bottomInset={insets.bottom}>{footer}</FooterContainer> : null}
+      </Background>
+    </KeyboardAvoidingView>
+  );
+}

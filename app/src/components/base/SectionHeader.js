@@ -1,0 +1,17 @@
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+
+/** @param {{action?: {label: string, onPress: () => void}}} props */
+export function SectionHeader({title, icon, action, variant = 'subheading'}) {
+  return (
+    <Row>
+      {icon && <Icon name={icon} size={18} />}
+      <Text role="heading" variant={variant} isFlexible>
+        {title}
+      </Text>
+      {action && <Button variant="text" {...action} />}
+    </Row>
+  );
+}
