@@ -26,6 +26,7 @@ const Bubble = styled(Row)`
   background-color: ${getColor('surfaceRaised')};
 `;
 
+/** Shows one toast at a time above its children. */
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);

@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {usePermission} from '../../hooks/usePermission';
+
+function useNotificationPrompt() {
+  const {status, request} = usePermission('notifications');
+
+  useEffect(() => {
+    if (status === 'undetermined') {
+      request();
+    }
+  }, [status, request]);
+}
+
+/** Runs the work that lasts as long as a session. It renders nothing. */
+export function SignedInServices() {
+  useNotificationPrompt();
+
+  return null;
+}

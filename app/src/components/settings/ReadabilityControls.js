@@ -1,0 +1,38 @@
+import {textScales} from '@saaf/design-tokens';
+import {useTranslation} from 'react-i18next';
+import {ThemeProvider} from 'styled-components/native';
+import {useDisplaySettings} from '../../hooks/useDisplaySettings';
+import {ChoiceTile, Column, ListRow, Row, SwitchRow, Text} from '../base';
+
+const sampleVariants = {standard: 'label', large: 'subheading', largest: 'title'};
+
+function removeTextScale(theme) {
+  return {...theme, textScale: textScales.standard};
+}
+
+/** The high-contrast switch and the text-size choice. Both apply at once. */
+export function ReadabilityControls({isPadded}) {
+  const {t} = useTranslation();
+  const [{highContrast, textSize}, changeSettings] = useDisplaySettings();
+
+  const sizeOptions = (
+    <ThemeProvider theme={removeTextScale}>
+      <Row role="radiogroup" aria-label={t('display.textSize')} gap="xs">
+        {Object.keys(textScales).map(size => (
+          <ChoiceTile key={size} label={t(`display.textSizes.${size}`)} isSelected={size === textSize} onPress={() => changeSettings({textSize: size})}>
+            <Text variant={sampleVariants[size]} align="center" allowFontScaling={false}>
+              {t('display.textSample')}
+            </Text>
+          </ChoiceTile>
+        ))}
+      </Row>
+    </ThemeProvider>
+  );
+
+  return (
+    <Column gap="none">
+      <SwitchRow icon="contrast" title={t('display.highContrast')} isPadded={isPadded} value={highContrast} onValueChange={value => changeSettings({highContrast: value})} />
+      <ListRow icon="a-large-small" title={t('display.textSize')} isPadded={isPadded} trailing={sizeOptions} />
+    </Column>
+  );
+}
