@@ -65,7 +65,12 @@ export const colors = {
 /** Font sizes in density-independent pixels, before any text scale. */
 export const fontSizes = {xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24};
 
-export const fontWeights = {regular: 400, medium: 500, semiBold: 600, bold: 700};
+export const fontWeights = {
+  regular: 400,
+  medium: 500,
+  semiBold: 600,
+  bold: 700,
+};
 
 /** Multipliers of the text-size setting, applied on top of the system's font scale. */
 export const textScales = {standard: 1, large: 1.15, largest: 1.3};

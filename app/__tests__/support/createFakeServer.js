@@ -9,10 +9,16 @@ export class ProblemResponse extends Error {
 }
 
 function matchOperation({method, url}) {
-  const matches = Object.entries(operations).flatMap(([operationId, operation]) => {
-    const match = new RegExp(`^${operation.path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`).exec(url);
-    return match && operation.method.toLowerCase() === method ? [{operationId, path: {...match.groups}}] : [];
-  });
+  const matches = Object.entries(operations).flatMap(
+    ([operationId, operation]) => {
+      const match = new RegExp(
+        `^${operation.path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`,
+      ).exec(url);
+      return match && operation.method.toLowerCase() === method
+        ? [{operationId, path: {...match.groups}}]
+        : [];
+    },
+  );
   // A literal path such as /reports/mine takes precedence over /reports/{id}.
   return matches.find(({path}) => Object.keys(path).length === 0) ?? matches[0];
 }
@@ -27,27 +33,46 @@ export function createFakeServer(handlers) {
 
   async function httpAdapter(config) {
     const {operationId, path} = matchOperation(config);
-    const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = {operationId, path, query: config.params, body, headers: config.headers};
+    const body =
+      typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    const request = {
+      operationId,
+      path,
+      query: config.params,
+      body,
+      headers: config.headers,
+    };
     const handler = handlers[operationId];
     requests.push(request);
     if (handler === undefined) {
       throw new Error(`No handler for operation ${operationId}`);
     }
     try {
-      const data = typeof handler === 'function' ? await handler(request) : handler;
-      return {status: 200, headers: {'content-type': 'application/json'}, data, config};
+      const data =
+        typeof handler === 'function' ? await handler(request) : handler;
+      return {
+        status: 200,
+        headers: {'content-type': 'application/json'},
+        data,
+        config,
+      };
     } catch (error) {
       if (!(error instanceof ProblemResponse)) {
         throw error;
       }
-      return {status: error.problem.status, headers: {'content-type': 'application/problem+json'}, data: error.problem, config};
+      return {
+        status: error.problem.status,
+        headers: {'content-type': 'application/problem+json'},
+        data: error.problem,
+        config,
+      };
     }
   }
 
   return {
     handlers,
     httpAdapter,
-    getRequests: operationId => requests.filter(request => request.operationId === operationId),
+    getRequests: operationId =>
+      requests.filter(request => request.operationId === operationId),
   };
 }

@@ -27,9 +27,16 @@ export function buildUser(overrides) {
  * @param {?object} [options.user] The user to sign in; null signs nobody in.
  * @param {object} [options.handlers] See `createFakeServer`.
  */
-export async function startRuntime({user = buildUser(), handlers = {}, ...deviceOptions} = {}) {
+export async function startRuntime({
+  user = buildUser(),
+  handlers = {},
+  ...deviceOptions
+} = {}) {
   const server = createFakeServer(handlers);
-  const {device, controls} = createFakeDevice({httpAdapter: server.httpAdapter, ...deviceOptions});
+  const {device, controls} = createFakeDevice({
+    httpAdapter: server.httpAdapter,
+    ...deviceOptions,
+  });
   const runtime = getRuntime(device);
   await runtime.ready;
   if (user) {

@@ -26,7 +26,10 @@ export function AppProviders({device, children}) {
     ready.then(() => setIsReady(true));
   }, [ready]);
 
-  useEffect(() => (isReady ? watchDeviceStatus(device, store.dispatch) : undefined), [device, isReady, store]);
+  useEffect(
+    () => (isReady ? watchDeviceStatus(device, store.dispatch) : undefined),
+    [device, isReady, store],
+  );
 
   if (!isReady) {
     return null;

@@ -15,14 +15,23 @@ export function useCodeRequest() {
 
   async function requestCode(input) {
     const previous = previousRequest.current;
-    if (previous?.input === input && Date.now() < previous.challenge.resendAtMs) {
+    if (
+      previous?.input === input &&
+      Date.now() < previous.challenge.resendAtMs
+    ) {
       return previous.challenge;
     }
-    const {data} = await requestOtp({destination: input, language: i18n.language});
+    const {data} = await requestOtp({
+      destination: input,
+      language: i18n.language,
+    });
     if (!data) {
       return null;
     }
-    const challenge = {destination: data.destination, resendAtMs: Date.now() + data.resendAfterSeconds * millisecondsInSecond};
+    const challenge = {
+      destination: data.destination,
+      resendAtMs: Date.now() + data.resendAfterSeconds * millisecondsInSecond,
+    };
     previousRequest.current = {input, challenge};
     return challenge;
   }

@@ -10,7 +10,10 @@ export function useCountdown(deadlineMs) {
     if (remainingMs === 0) {
       return undefined;
     }
-    const timer = setTimeout(() => setTickCount(tickCount + 1), remainingMs % millisecondsInSecond || millisecondsInSecond);
+    const timer = setTimeout(
+      () => setTickCount(tickCount + 1),
+      remainingMs % millisecondsInSecond || millisecondsInSecond,
+    );
     return () => clearTimeout(timer);
   }, [remainingMs, tickCount]);
 

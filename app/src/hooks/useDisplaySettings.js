@@ -6,5 +6,8 @@ import {changeProfile} from '../store/sessionThunks';
 export function useDisplaySettings() {
   const dispatch = useDispatch();
 
-  return [useSelector(selectDisplaySettings), changes => dispatch(changeProfile(changes))];
+  return [
+    useSelector(selectDisplaySettings),
+    changes => dispatch(changeProfile(changes)),
+  ];
 }

@@ -7,7 +7,12 @@ import {createFormatters} from '../utils/format';
 /** Returns the formatters of utils/format.js for the user's language and the city's time zone. */
 export function useFormat() {
   const {t} = useTranslation();
-  const utcOffsetMinutes = useSelector(state => selectConfig(state).utcOffsetMinutes);
+  const utcOffsetMinutes = useSelector(
+    state => selectConfig(state).utcOffsetMinutes,
+  );
 
-  return useMemo(() => createFormatters({t, utcOffsetMinutes}), [t, utcOffsetMinutes]);
+  return useMemo(
+    () => createFormatters({t, utcOffsetMinutes}),
+    [t, utcOffsetMinutes],
+  );
 }

@@ -10,12 +10,16 @@ export function useLinks() {
   const {links, config} = useDevice();
   const {showToast} = useToast();
   const {publicUrl = config.apiUrl} = useSelector(selectConfig);
-  const reportFailure = () => showToast(t('states.noAppForLink'), {tone: 'warning'});
+  const reportFailure = () =>
+    showToast(t('states.noAppForLink'), {tone: 'warning'});
 
   return {
-    openDialer: phoneNumber => links.openDialer(phoneNumber).catch(reportFailure),
-    openDirections: ({lat, lon}) => links.openDirections({lat, lon}).catch(reportFailure),
+    openDialer: phoneNumber =>
+      links.openDialer(phoneNumber).catch(reportFailure),
+    openDirections: ({lat, lon}) =>
+      links.openDirections({lat, lon}).catch(reportFailure),
     openUrl: url => links.openUrl(url).catch(reportFailure),
-    openPrivacyNotice: () => links.openUrl(`${publicUrl}/privacy`).catch(reportFailure),
+    openPrivacyNotice: () =>
+      links.openUrl(`${publicUrl}/privacy`).catch(reportFailure),
   };
 }

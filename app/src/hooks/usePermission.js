@@ -1,6 +1,9 @@
 import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {permissionChanged, selectPermissionStatus} from '../store/deviceStatusSlice';
+import {
+  permissionChanged,
+  selectPermissionStatus,
+} from '../store/deviceStatusSlice';
 import {useAppActive} from './useAppActive';
 import {useDevice} from './useDevice';
 
@@ -17,7 +20,11 @@ export function usePermission(name) {
 
   useEffect(() => {
     if (isAppActive) {
-      permissions.getStatus(name).then(currentStatus => dispatch(permissionChanged({name, status: currentStatus})));
+      permissions
+        .getStatus(name)
+        .then(currentStatus =>
+          dispatch(permissionChanged({name, status: currentStatus})),
+        );
     }
   }, [dispatch, isAppActive, name, permissions]);
 

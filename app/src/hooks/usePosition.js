@@ -56,5 +56,10 @@ export function usePosition({isEnabled = true, shouldPrompt = true} = {}) {
     }
   }, [isEnabled, permissionStatus, refresh, requestPermission, shouldPrompt]);
 
-  return {status: getStatus(permission, result), fix: result.fix, lastFix, refresh};
+  return {
+    status: getStatus(permission, result),
+    fix: result.fix,
+    lastFix,
+    refresh,
+  };
 }

@@ -7,7 +7,10 @@ export function useReducedMotion() {
 
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
     return () => subscription?.remove();
   }, []);
 

@@ -6,7 +6,14 @@ export const defaultLanguage = 'en';
 export const resources = {en, hi};
 
 /** Each language's name in its own script, which is never translated. */
-export const languageNames = {en: 'English', hi: 'हिन्दी', kn: 'ಕನ್ನಡ', mr: 'मराठी', ta: 'தமிழ்', bn: 'বাংলা'};
+export const languageNames = {
+  en: 'English',
+  hi: 'हिन्दी',
+  kn: 'ಕನ್ನಡ',
+  mr: 'मराठी',
+  ta: 'தமிழ்',
+  bn: 'বাংলা',
+};
 
 /** Returns the first of `languageCodes` that the app offers, or the default language. */
 export function findSupportedLanguage(languageCodes) {

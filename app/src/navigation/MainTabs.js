@@ -19,7 +19,10 @@ export function MainTabs() {
   return (
     <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       {tabs.map(({name, titleKey, icon, isRaised, screens}) => (
-        <Tabs.Screen key={name} name={name} options={{title: t(titleKey), icon, isRaised}}>
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{title: t(titleKey), icon, isRaised}}>
           {() => <ScreenStack screens={screens} />}
         </Tabs.Screen>
       ))}

@@ -1,4 +1,8 @@
-import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useTheme} from 'styled-components/native';
@@ -20,14 +24,18 @@ export function RootNavigator() {
   const isOnboarded = useSelector(selectIsOnboarded);
   const isSignedIn = useSelector(selectIsSignedIn);
   const signedOutScreens = isOnboarded ? signInScreens : onboardingScreens;
-  const updateRouteNames = () => setRouteNames(navigationRef.getRootState().routeNames);
+  const updateRouteNames = () =>
+    setRouteNames(navigationRef.getRootState().routeNames);
 
   useDeepLinks(navigationRef, routeNames.includes('Tabs'));
 
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={{...DarkTheme, colors: {...DarkTheme.colors, background: colors.background}}}
+      theme={{
+        ...DarkTheme,
+        colors: {...DarkTheme.colors, background: colors.background},
+      }}
       documentTitle={{enabled: false}}
       onReady={updateRouteNames}
       onStateChange={updateRouteNames}>

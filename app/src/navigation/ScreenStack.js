@@ -7,7 +7,9 @@ const cardStyle = {flex: 1};
 
 // A link to another item opens a new screen, so that no state carries over from the current one.
 function getItemId({params = {}}) {
-  return params.taskId ?? params.reportId ?? params.facilityId ?? params.alertId;
+  return (
+    params.taskId ?? params.reportId ?? params.facilityId ?? params.alertId
+  );
 }
 
 /** A stack of `screens`, an object of components by route name. The first is the initial route. */
@@ -17,7 +19,12 @@ export function ScreenStack({screens}) {
   return (
     <Stack.Navigator screenOptions={{headerShown: false, animation, cardStyle}}>
       {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} getId={getItemId} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          getId={getItemId}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -10,7 +10,15 @@ const maxLabelScale = 1.1;
 
 const styles = StyleSheet.create({
   // A tab grows from the width of its label, so that long translations fit on narrow phones.
-  tab: {flexGrow: 1, flexShrink: 1, minWidth: raisedButtonSize, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2},
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: raisedButtonSize,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   iconSlot: {width: raisedButtonSize, height: sizes.icon, alignItems: 'center'},
 });
 
@@ -43,7 +51,12 @@ function Tab({title, icon, isRaised, isSelected, onPress}) {
   const color = isSelected ? 'textAccent' : 'textSecondary';
 
   return (
-    <Touchable role="tab" aria-label={title} aria-selected={isSelected} style={styles.tab} onPress={onPress}>
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      style={styles.tab}
+      onPress={onPress}>
       <View style={styles.iconSlot}>
         {isRaised ? (
           <RaisedButton>
@@ -53,7 +66,12 @@ function Tab({title, icon, isRaised, isSelected, onPress}) {
           <Icon name={icon} color={color} />
         )}
       </View>
-      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={maxLabelScale} adjustsFontSizeToFit>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxLabelScale}
+        adjustsFontSizeToFit>
         {title}
       </Text>
     </Touchable>
@@ -65,7 +83,11 @@ export function TabBar({state, descriptors, navigation, insets}) {
   const isKeyboardVisible = useIsKeyboardVisible();
 
   function openTab(route, isSelected) {
-    const event = navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     if (!isSelected && !event.defaultPrevented) {
       navigation.navigate(route.name);
     }
@@ -78,7 +100,12 @@ export function TabBar({state, descriptors, navigation, insets}) {
     <ThemeProvider theme={limitTextScale}>
       <Bar role="tablist" $bottomInset={insets.bottom}>
         {state.routes.map((route, index) => (
-          <Tab key={route.key} {...descriptors[route.key].options} isSelected={index === state.index} onPress={() => openTab(route, index === state.index)} />
+          <Tab
+            key={route.key}
+            {...descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => openTab(route, index === state.index)}
+          />
         ))}
       </Bar>
     </ThemeProvider>

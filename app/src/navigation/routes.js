@@ -7,13 +7,26 @@ import {VerifyCodeScreen} from '../screens/signIn/VerifyCodeScreen';
 
 export const onboardingScreens = {Onboarding: OnboardingScreen};
 
-export const signInScreens = {SignIn: SignInScreen, VerifyCode: VerifyCodeScreen};
+export const signInScreens = {
+  SignIn: SignInScreen,
+  VerifyCode: VerifyCodeScreen,
+};
 
-const meTab = {name: 'MeTab', titleKey: 'tabs.me', icon: 'user', screens: {Me: MeScreen}};
+const meTab = {
+  name: 'MeTab',
+  titleKey: 'tabs.me',
+  icon: 'user',
+  screens: {Me: MeScreen},
+};
 
 /** Each tab has a stack of `screens`. `isRaised` draws its icon as the large round button. */
 export const citizenTabs = [
-  {name: 'HomeTab', titleKey: 'tabs.home', icon: 'house', screens: {Home: HomeScreen}},
+  {
+    name: 'HomeTab',
+    titleKey: 'tabs.home',
+    icon: 'house',
+    screens: {Home: HomeScreen},
+  },
   meTab,
 ];
 

@@ -1,4 +1,4 @@
-import {serverApi} from '../store/serverApi';
+import {refreshQueries} from '../store/refreshQueries';
 import {linkPrefix} from '../utils/links';
 
 function getNotificationPath({kind, params}) {
@@ -25,15 +25,29 @@ function getNotificationPath({kind, params}) {
  */
 export function describeNotification(notification, t) {
   const {kind, params} = notification;
-  const replace = {...params, category: params.category && t(`common:categories.${params.category}`)};
-  const translatePart = part => t([`notifications:kinds.${kind}.${part}`, `notifications:unknownKind.${part}`], {replace});
+  const replace = {
+    ...params,
+    category: params.category && t(`common:categories.${params.category}`),
+  };
+  const translatePart = part =>
+    t(
+      [
+        `notifications:kinds.${kind}.${part}`,
+        `notifications:unknownKind.${part}`,
+      ],
+      {replace},
+    );
 
-  return {title: translatePart('title'), body: translatePart('body'), url: linkPrefix + getNotificationPath(notification)};
+  return {
+    title: translatePart('title'),
+    body: translatePart('body'),
+    url: linkPrefix + getNotificationPath(notification),
+  };
 }
 
 /** Refreshes the cached data that `notification` may concern, and shows it. */
 export function receiveNotification(notification, {device, store, i18n}) {
-    store.dispatch(serverApi.util.invalidateTags(['Report', 'Task', 'Notification', 'Alert']));
+  store.dispatch(refreshQueries(['Report', 'Task', 'Notification', 'Alert']));
   return device.notifications.show({
     id: notification.id,
     channel: {id: 'updates', name: i18n.t('notifications:channelName')},

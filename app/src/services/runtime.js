@@ -1,8 +1,11 @@
 import {createApiClient} from '@saaf/api-client';
 import {findSupportedLanguage} from '../languages';
 import {createStore} from '../store/createStore';
-import {selectDisplaySettings, selectIsOnboarded} from '../store/preferencesSlice';
-import {serverApi} from '../store/serverApi';
+import {
+  selectDisplaySettings,
+  selectIsOnboarded,
+} from '../store/preferencesSlice';
+import {refreshQueries} from '../store/refreshQueries';
 import {profileChanged} from '../store/sessionSlice';
 import {expireSession, restoreSession, signIn} from '../store/sessionThunks';
 import {createCredentials} from './credentials';
@@ -35,15 +38,31 @@ function createRuntime(device) {
       }
     },
   });
-  const outbox = createOutbox({device, api: apiClient, onDelivered: () => store.dispatch(serverApi.util.invalidateTags(['Report', 'Task', 'Shift', 'Facility']))});
-  const {store, persistor, rehydration} = createStore({device, apiClient, credentials, outbox});
+  const outbox = createOutbox({
+    device,
+    api: apiClient,
+    onDelivered: () =>
+      store.dispatch(refreshQueries(['Report', 'Task', 'Shift', 'Facility'])),
+  });
+  const {store, persistor, rehydration} = createStore({
+    device,
+    apiClient,
+    credentials,
+    outbox,
+  });
 
   followLanguageSetting(store, i18n);
-  device.push.onMessage(message => receiveNotification(message, {device, store, i18n}));
+  device.push.onMessage(message =>
+    receiveNotification(message, {device, store, i18n}),
+  );
 
   const ready = rehydration.then(() => {
     if (!selectIsOnboarded(store.getState())) {
-      store.dispatch(profileChanged({language: findSupportedLanguage(device.locale.getLanguageCodes())}));
+      store.dispatch(
+        profileChanged({
+          language: findSupportedLanguage(device.locale.getLanguageCodes()),
+        }),
+      );
     }
     return store.dispatch(restoreSession());
   });

@@ -1,7 +1,10 @@
 import {AppState} from 'react-native';
 import {fetchConfig, fetchHelpCenters} from '../store/citySlice';
-import {appActivityChanged, connectivityChanged} from '../store/deviceStatusSlice';
-import {serverApi} from '../store/serverApi';
+import {
+  appActivityChanged,
+  connectivityChanged,
+} from '../store/deviceStatusSlice';
+import {refreshQueries} from '../store/refreshQueries';
 import {syncProfile} from '../store/sessionThunks';
 
 /**
@@ -10,31 +13,30 @@ import {syncProfile} from '../store/sessionThunks';
  * @returns {() => void} Stops watching.
  */
 export function watchDeviceStatus(device, dispatch) {
-  const {onOnline, onFocus} = serverApi.internalActions;
-
-  function refreshSharedData() {
+  function refreshServerData() {
     dispatch(fetchConfig());
     dispatch(fetchHelpCenters());
     dispatch(syncProfile());
+    dispatch(refreshQueries());
   }
 
   const stopWatchingNetwork = device.network.onChange(isOnline => {
     dispatch(connectivityChanged(isOnline));
     if (isOnline) {
-      dispatch(onOnline());
-      refreshSharedData();
+      refreshServerData();
     }
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
     dispatch(appActivityChanged(appState === 'active'));
     if (appState === 'active') {
-      dispatch(onFocus());
-      refreshSharedData();
+      refreshServerData();
     }
   });
 
-  device.network.isOnline().then(isOnline => dispatch(connectivityChanged(isOnline)));
-  refreshSharedData();
+  device.network
+    .isOnline()
+    .then(isOnline => dispatch(connectivityChanged(isOnline)));
+  refreshServerData();
 
   return () => {
     stopWatchingNetwork();

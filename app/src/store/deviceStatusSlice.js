@@ -13,7 +13,10 @@ export const deviceStatusSlice = createSlice({
     },
     permissionChanged(state, {payload: {name, status}}) {
       // Android reports a refusal only from a request; a later check says `undetermined`.
-      if (status !== 'undetermined' || !['denied', 'blocked'].includes(state.permissions[name])) {
+      if (
+        status !== 'undetermined' ||
+        !['denied', 'blocked'].includes(state.permissions[name])
+      ) {
         state.permissions[name] = status;
       }
     },
@@ -25,5 +28,7 @@ export const deviceStatusSlice = createSlice({
   },
 });
 
-export const {connectivityChanged, appActivityChanged, permissionChanged} = deviceStatusSlice.actions;
-export const {selectIsOnline, selectIsAppActive, selectPermissionStatus} = deviceStatusSlice.selectors;
+export const {connectivityChanged, appActivityChanged, permissionChanged} =
+  deviceStatusSlice.actions;
+export const {selectIsOnline, selectIsAppActive, selectPermissionStatus} =
+  deviceStatusSlice.selectors;

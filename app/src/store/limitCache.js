@@ -5,10 +5,19 @@ const maxCacheCharacterCount = 600_000;
  * Returns the RTK Query entries to persist: those with data, most recently fetched first, as far
  * as they fit. An entry whose refresh is pending or has failed keeps its earlier data.
  */
-export function limitCache(queries, maxCharacterCount = maxCacheCharacterCount) {
+export function limitCache(
+  queries,
+  maxCharacterCount = maxCacheCharacterCount,
+) {
   const entries = Object.entries(queries)
-    .filter(([, query]) => query.data !== undefined && (!query.error || query.error.isTransient))
-    .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp);
+    .filter(
+      ([, query]) =>
+        query.data !== undefined && (!query.error || query.error.isTransient),
+    )
+    .sort(
+      ([, first], [, second]) =>
+        second.fulfilledTimeStamp - first.fulfilledTimeStamp,
+    );
   const persistedQueries = {};
   let characterCount = 0;
 

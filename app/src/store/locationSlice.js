@@ -12,7 +12,8 @@ export const locationSlice = createSlice({
       state.lastFix = fix;
     },
   },
-  extraReducers: builder => builder.addCase(userDataCleared, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(userDataCleared, () => initialState),
   selectors: {selectLastFix: state => state.lastFix},
 });
 

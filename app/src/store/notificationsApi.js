@@ -1,10 +1,17 @@
 import {cursorPagination, serverApi} from './serverApi';
 
-export const {useListNotificationsInfiniteQuery, useGetUnreadCountQuery, useMarkNotificationsReadMutation} = serverApi.injectEndpoints({
+export const {
+  useListNotificationsInfiniteQuery,
+  useGetUnreadCountQuery,
+  useMarkNotificationsReadMutation,
+} = serverApi.injectEndpoints({
   endpoints: build => ({
     listNotifications: build.infiniteQuery({
       infiniteQueryOptions: cursorPagination,
-      query: ({pageParam}) => ({operation: 'listNotifications', query: {cursor: pageParam}}),
+      query: ({pageParam}) => ({
+        operation: 'listNotifications',
+        query: {cursor: pageParam},
+      }),
       providesTags: ['Notification'],
     }),
     getUnreadCount: build.query({

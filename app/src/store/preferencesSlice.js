@@ -7,7 +7,11 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {
     isOnboarded: false,
-    display: {language: defaultLanguage, highContrast: false, textSize: 'standard'},
+    display: {
+      language: defaultLanguage,
+      highContrast: false,
+      textSize: 'standard',
+    },
   },
   reducers: {
     onboardingCompleted(state) {
@@ -31,4 +35,5 @@ export const preferencesSlice = createSlice({
 });
 
 export const {onboardingCompleted} = preferencesSlice.actions;
-export const {selectIsOnboarded, selectDisplaySettings} = preferencesSlice.selectors;
+export const {selectIsOnboarded, selectDisplaySettings} =
+  preferencesSlice.selectors;

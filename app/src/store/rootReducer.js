@@ -27,9 +27,14 @@ function createCacheReducer(storage) {
       timeout: readTimeout,
       throttle: cacheWriteIntervalMs,
       version: cacheVersion,
-      migrate: async cache => (cache?._persist.version === cacheVersion ? cache : undefined),
+      migrate: async cache =>
+        cache?._persist.version === cacheVersion ? cache : undefined,
       whitelist: ['queries'],
-      transforms: [createTransform(queries => limitCache(queries), null, {whitelist: ['queries']})],
+      transforms: [
+        createTransform(queries => limitCache(queries), null, {
+          whitelist: ['queries'],
+        }),
+      ],
     },
     serverApi.reducer,
   );

@@ -6,7 +6,13 @@ import {v4 as createUuid} from 'uuid';
 async function runOperation({operation, ...request}, {extra, signal, type}) {
   const idempotencyKey = type === 'mutation' ? createUuid() : undefined;
   try {
-    return {data: await extra.apiClient[operation]({idempotencyKey, signal, ...request})};
+    return {
+      data: await extra.apiClient[operation]({
+        idempotencyKey,
+        signal,
+        ...request,
+      }),
+    };
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
@@ -26,8 +32,6 @@ export const serverApi = createApi({
   tagTypes: ['Report', 'Task', 'Shift', 'Facility', 'Notification', 'Alert'],
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 

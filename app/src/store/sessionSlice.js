@@ -47,5 +47,16 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {sessionStarted, sessionExpired, userDataCleared, profileChanged, profileSynced} = sessionSlice.actions;
-export const {selectUser, selectIsSignedIn, selectIsSessionExpired, selectPendingProfile} = sessionSlice.selectors;
+export const {
+  sessionStarted,
+  sessionExpired,
+  userDataCleared,
+  profileChanged,
+  profileSynced,
+} = sessionSlice.actions;
+export const {
+  selectUser,
+  selectIsSignedIn,
+  selectIsSessionExpired,
+  selectPendingProfile,
+} = sessionSlice.selectors;

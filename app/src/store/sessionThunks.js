@@ -34,7 +34,9 @@ async function sendProfileChanges(apiClient, changes) {
       throw error;
     }
     // A refused field, such as a deleted home area, must not hold back the others.
-    const validChanges = Object.entries(changes).filter(([field]) => !(field in error.fieldErrors));
+    const validChanges = Object.entries(changes).filter(
+      ([field]) => !(field in error.fieldErrors),
+    );
     return apiClient.updateMe({body: Object.fromEntries(validChanges)});
   }
 }
@@ -80,7 +82,12 @@ export function expireSession() {
 
 /** Ends the session and erases the user's cache, unsent items and reminders. */
 export function signOut() {
-  return (dispatch, _, {outbox}) => Promise.all([dispatch(expireSession()), outbox.clear(), dispatch(clearUserData())]);
+  return (dispatch, _, {outbox}) =>
+    Promise.all([
+      dispatch(expireSession()),
+      outbox.clear(),
+      dispatch(clearUserData()),
+    ]);
 }
 
 /** Resumes the persisted session at launch, unless its token is gone. */

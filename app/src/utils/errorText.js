@@ -11,7 +11,10 @@ export function createErrorTranslators(t, {formatDateTime, formatDistance}) {
 
   function getErrorText(error) {
     const detail = getDetail(error?.params ?? {});
-    return t([`errors:codes.${error?.code}`, 'errors:codes.internal'], {detail, context: detail && 'detailed'});
+    return t([`errors:codes.${error?.code}`, 'errors:codes.internal'], {
+      detail,
+      context: detail && 'detailed',
+    });
   }
 
   /** Returns undefined if `error` has nothing about `field`. */

@@ -14,7 +14,8 @@ const pageRoutes = new Map([
   ['schedule', {name: 'Tabs', params: {screen: 'ScheduleTab'}, pop: true}],
 ]);
 
-const linkPattern = /^(?:saaf:\/\/|https?:\/\/[^/]+\/)(\w+)(?:\/([\w-]+))?\/?(?:[?#].*)?$/;
+const linkPattern =
+  /^(?:saaf:\/\/|https?:\/\/[^/]+\/)(\w+)(?:\/([\w-]+))?\/?(?:[?#].*)?$/;
 
 /**
  * Returns the route that a `saaf://` link or a QR code's `https://host/f/{id}` link opens, or

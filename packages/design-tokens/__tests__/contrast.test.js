@@ -47,17 +47,23 @@ describe.each([
 ])('%s theme', (themeName, minimumRatio) => {
   const palette = colors[themeName];
 
-  test.each(textPairs)(`%s on %s reaches ${minimumRatio}:1`, (text, surface) => {
-    const actual = getContrastRatio(palette[text], palette[surface]);
+  test.each(textPairs)(
+    `%s on %s reaches ${minimumRatio}:1`,
+    (text, surface) => {
+      const actual = getContrastRatio(palette[text], palette[surface]);
 
-    expect(actual).toBeGreaterThanOrEqual(minimumRatio);
-  });
+      expect(actual).toBeGreaterThanOrEqual(minimumRatio);
+    },
+  );
 
-  test.each(['background', 'surface'])('controlBorder on %s reaches 3:1', surface => {
-    const actual = getContrastRatio(palette.controlBorder, palette[surface]);
+  test.each(['background', 'surface'])(
+    'controlBorder on %s reaches 3:1',
+    surface => {
+      const actual = getContrastRatio(palette.controlBorder, palette[surface]);
 
-    expect(actual).toBeGreaterThanOrEqual(3);
-  });
+      expect(actual).toBeGreaterThanOrEqual(3);
+    },
+  );
 });
 
 test('both themes define the same color names', () => {

@@ -9,7 +9,11 @@ const variantColors = {
   primary: {background: 'accent', border: 'accent', text: 'textOnAccent'},
   secondary: {border: 'controlBorder', text: 'textPrimary'},
   danger: {background: 'danger', border: 'surfaceBorder', text: 'textOnDanger'},
-  light: {background: 'textPrimary', border: 'textPrimary', text: 'textOnAccent'},
+  light: {
+    background: 'textPrimary',
+    border: 'textPrimary',
+    text: 'textOnAccent',
+  },
   text: {text: 'textAccent'},
 };
 
@@ -28,7 +32,14 @@ const Container = styled(Touchable)`
 `;
 
 /** @param {{variant?: 'primary' | 'secondary' | 'danger' | 'light' | 'text'}} props */
-export function Button({label, icon, variant = 'primary', isLoading = false, disabled = false, ...touchableProps}) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading = false,
+  disabled = false,
+  ...touchableProps
+}) {
   const theme = useTheme();
   const colors = variantColors[variant];
   const isInline = variant === 'text';
@@ -41,9 +52,16 @@ export function Button({label, icon, variant = 'primary', isLoading = false, dis
       $colors={colors}
       $isInline={isInline}
       {...touchableProps}>
-      {isLoading && <ActivityIndicator aria-hidden color={theme.colors[colors.text]} />}
-      {icon && !isLoading && <Icon name={icon} size={isInline ? 18 : 20} color={colors.text} />}
-      <Text variant={isInline ? 'label' : 'button'} color={colors.text} align="center">
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={theme.colors[colors.text]} />
+      )}
+      {icon && !isLoading && (
+        <Icon name={icon} size={isInline ? 18 : 20} color={colors.text} />
+      )}
+      <Text
+        variant={isInline ? 'label' : 'button'}
+        color={colors.text}
+        align="center">
         {label}
       </Text>
     </Container>

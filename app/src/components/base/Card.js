@@ -15,9 +15,15 @@ const toneColors = {
  * A rounded surface; a button when it has `onPress`.
  * @param {{tone?: keyof typeof toneColors, padding?: keyof typeof spacing | 'none'}} props
  */
-export function Card({tone = 'default', padding = 'lg', style, ...containerProps}) {
+export function Card({
+  tone = 'default',
+  padding = 'lg',
+  style,
+  ...containerProps
+}) {
   const {colors, isHighContrast} = useTheme();
-  const {background, border = isHighContrast ? 'surfaceBorder' : background} = toneColors[tone];
+  const {background, border = isHighContrast ? 'surfaceBorder' : background} =
+    toneColors[tone];
   const Container = containerProps.onPress ? Touchable : View;
   const cardStyle = {
     padding: padding === 'none' ? 0 : spacing[padding],

@@ -8,7 +8,11 @@ import {Touchable} from './Touchable';
 const styles = StyleSheet.create({
   row: {flexGrow: 0, flexShrink: 0},
   rowContent: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-  touchTarget: {minHeight: sizes.touchTarget, justifyContent: 'center', flexShrink: 1},
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    flexShrink: 1,
+  },
 });
 
 const Pill = styled.View`
@@ -24,7 +28,14 @@ const Pill = styled.View`
 `;
 
 /** @param {{role?: 'checkbox' | 'radio' | 'button'}} props */
-export function Chip({label, icon, trailingIcon, isSelected = false, role = 'checkbox', ...touchableProps}) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  role = 'checkbox',
+  ...touchableProps
+}) {
   const color = isSelected ? 'textAccent' : 'textPrimary';
 
   return (

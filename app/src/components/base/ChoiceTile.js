@@ -2,7 +2,11 @@ import {sizes} from '@saaf/design-tokens';
 import {useTheme} from 'styled-components/native';
 import {Card} from './Card';
 
-const tileStyle = {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center'};
+const tileStyle = {
+  minWidth: sizes.touchTarget,
+  minHeight: sizes.touchTarget,
+  justifyContent: 'center',
+};
 
 /** A card that is one option of a single choice. */
 export function ChoiceTile({label, isSelected, style, ...cardProps}) {

@@ -2,7 +2,11 @@ import styled from 'styled-components/native';
 import {toneColors} from '../../styles/theme';
 import {Icon} from './Icon';
 
-const toneSurfaces = {accent: 'surfaceSelected', warning: 'surfaceWarning', danger: 'surfaceDanger'};
+const toneSurfaces = {
+  accent: 'surfaceSelected',
+  warning: 'surfaceWarning',
+  danger: 'surfaceDanger',
+};
 
 const Disc = styled.View`
   width: 88px;

@@ -14,7 +14,14 @@ export function ErrorState({error, onRetry}) {
       tone="warning"
       title={t(isOffline ? 'states.offlineTitle' : 'states.errorTitle')}
       message={getErrorText(error)}
-      action={onRetry && {label: t('actions.retry'), icon: 'refresh-cw', variant: 'secondary', onPress: () => onRetry()}}
+      action={
+        onRetry && {
+          label: t('actions.retry'),
+          icon: 'refresh-cw',
+          variant: 'secondary',
+          onPress: () => onRetry(),
+        }
+      }
     />
   );
 }

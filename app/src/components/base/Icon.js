@@ -7,7 +7,13 @@ import {icons} from '../icons';
  * An icon of components/icons. Screen readers skip it unless it has a `label`.
  * `color` and `fill` are color token names.
  */
-export function Icon({name, size = sizes.icon, color = 'textPrimary', fill, label}) {
+export function Icon({
+  name,
+  size = sizes.icon,
+  color = 'textPrimary',
+  fill,
+  label,
+}) {
   const {colors} = useTheme();
   const Drawing = icons[name];
   const accessibilityProps = label

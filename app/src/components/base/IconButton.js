@@ -15,7 +15,15 @@ const Container = styled(Touchable)`
 `;
 
 /** A button that shows only an icon; screen readers read `label`. */
-export function IconButton({icon, label, color, size, isFilled = false, children, ...touchableProps}) {
+export function IconButton({
+  icon,
+  label,
+  color,
+  size,
+  isFilled = false,
+  children,
+  ...touchableProps
+}) {
   return (
     <Container aria-label={label} $isFilled={isFilled} {...touchableProps}>
       <Icon name={icon} color={color} size={size} />

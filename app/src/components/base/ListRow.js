@@ -17,12 +17,23 @@ const styles = StyleSheet.create({
 });
 
 /** A row for a Card with no padding. With `onPress` it is a button that ends in a chevron, unless `trailing` replaces that. */
-export function ListRow({icon, iconColor, title, subtitle, color, trailing, isPadded = true, ...containerProps}) {
+export function ListRow({
+  icon,
+  iconColor,
+  title,
+  subtitle,
+  color,
+  trailing,
+  isPadded = true,
+  ...containerProps
+}) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
   return (
-    <Container style={[styles.row, isPadded && styles.padded]} {...containerProps}>
+    <Container
+      style={[styles.row, isPadded && styles.padded]}
+      {...containerProps}>
       {icon && <Icon name={icon} size={22} color={iconColor ?? color} />}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" color={color}>
@@ -30,7 +41,11 @@ export function ListRow({icon, iconColor, title, subtitle, color, trailing, isPa
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </Column>
-      {trailing === undefined && isPressable ? <Icon name="chevron-right" size={20} color="textSecondary" /> : trailing}
+      {trailing === undefined && isPressable ? (
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      ) : (
+        trailing
+      )}
     </Container>
   );
 }

@@ -13,7 +13,11 @@ const cardTones = {accent: 'selected', warning: 'warning', danger: 'danger'};
  */
 export function Notice({tone = 'info', icon = 'info', title, message, action}) {
   return (
-    <Card tone={cardTones[tone]} padding="md" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+    <Card
+      tone={cardTones[tone]}
+      padding="md"
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite">
       <Row gap="md" align={action ? 'flex-start' : 'center'}>
         <Icon name={icon} color={toneColors[tone]} />
         <Column gap="none" align="flex-start" isFlexible>

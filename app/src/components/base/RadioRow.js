@@ -7,7 +7,12 @@ export function RadioRow({isSelected, ...rowProps}) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      trailing={<Icon name={isSelected ? 'circle-check' : 'circle'} color={isSelected ? 'textAccent' : 'controlBorder'} />}
+      trailing={
+        <Icon
+          name={isSelected ? 'circle-check' : 'circle'}
+          color={isSelected ? 'textAccent' : 'controlBorder'}
+        />
+      }
       {...rowProps}
     />
   );

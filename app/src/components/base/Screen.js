@@ -11,7 +11,11 @@ import {ScreenHeader} from './ScreenHeader';
 const styles = StyleSheet.create({
   fill: {flex: 1},
   scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
-  padded: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+  padded: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
 });
 
 const Background = styled.View`
@@ -28,7 +32,8 @@ const TabFooter = styled.View`
 
 const Footer = styled.View`
   gap: ${spacing.sm}px;
-  padding: ${spacing.md}px ${spacing.lg}px ${({$bottomInset}) => Math.max($bottomInset, spacing.lg)}px;
+  padding: ${spacing.md}px ${spacing.lg}px
+    ${({$bottomInset}) => Math.max($bottomInset, spacing.lg)}px;
   border-top-width: 1px;
   border-top-color: ${getColor('divider')};
   background-color: ${getColor('surface')};
@@ -36,15 +41,25 @@ const Footer = styled.View`
 
 /**
  * The frame of every screen: safe areas, header, keyboard avoidance and a pinned footer.
- * @param {object} props
- * @param {string} [props.title] Without it the screen has no header.
- * @param {import('react').ReactNode} [props.banner] Spans the screen above the header.
- * @param {import('react').ReactNode} [props.footer] The main actions, kept above the keyboard.
- * @param {boolean} [props.isScrollable] Pass false when a child scrolls, such as a CachedList.
- * @param {boolean} [props.isPadded] Adds the gutter, and a gap between children.
- * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
+ *
+ * - `title`: without it the screen has no header. `subtitle` and `headerRight` sit beside it.
+ * - `banner` spans the screen above the header; `footer` holds the main actions.
+ * - `isScrollable`: pass false when a child scrolls, such as a CachedList.
+ * - `isPadded` adds the gutter, and a gap between children.
+ * - `onRefresh` enables pull to refresh, and returns a promise.
  */
-export function Screen({title, subtitle, headerRight, banner, footer, isScrollable = true, isPadded = true, onRefresh, scrollRef, children}) {
+export function Screen({
+  title,
+  subtitle,
+  headerRight,
+  banner,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+  onRefresh,
+  scrollRef,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const FooterContainer = isAboveTabBar ? TabFooter : Footer;
@@ -55,21 +70,38 @@ export function Screen({title, subtitle, headerRight, banner, footer, isScrollab
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Background $topInset={insets.top}>
         {banner}
-        {title ? <ScreenHeader title={title} subtitle={subtitle} headerRight={headerRight} /> : null}
+        {title ? (
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            headerRight={headerRight}
+          />
+        ) : null}
         <View style={[styles.fill, {paddingBottom: contentBottomInset}]}>
           {isScrollable ? (
             <ScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              contentContainerStyle={[styles.scrollContent, isPadded && styles.padded]}>
+              refreshControl={
+                onRefresh && <PullToRefresh onRefresh={onRefresh} />
+              }
+              contentContainerStyle={[
+                styles.scrollContent,
+                isPadded && styles.padded,
+              ]}>
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, isPadded && styles.padded]}>{children}</View>
+            <View style={[styles.fill, isPadded && styles.padded]}>
+              {children}
+            </View>
           )}
         </View>
-        {footer ? <FooterContainer $bottomInset={insets.bottom}>{footer}</FooterContainer> : null}
+        {footer ? (
+          <FooterContainer $bottomInset={insets.bottom}>
+            {footer}
+          </FooterContainer>
+        ) : null}
       </Background>
     </KeyboardAvoidingView>
   );

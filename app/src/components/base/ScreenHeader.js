@@ -1,4 +1,8 @@
-import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -8,7 +12,8 @@ import {Text} from './Text';
 
 const Bar = styled(Row)`
   min-height: 60px;
-  padding: ${spacing.xs}px ${spacing.lg}px ${spacing.xs}px ${({$hasBackButton}) => ($hasBackButton ? spacing.xs : spacing.lg)}px;
+  padding: ${spacing.xs}px ${spacing.lg}px ${spacing.xs}px
+    ${({$hasBackButton}) => ($hasBackButton ? spacing.xs : spacing.lg)}px;
 `;
 
 /** A large title on the first screen of a stack; a back button and a smaller title on the others. */
@@ -16,16 +21,31 @@ export function ScreenHeader({title, subtitle, headerRight}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
-  const hasBackButton = useNavigationState(state => state.routes[0].key !== route.key);
+  const hasBackButton = useNavigationState(
+    state => state.routes[0].key !== route.key,
+  );
 
   return (
     <Bar $hasBackButton={hasBackButton}>
-      {hasBackButton && <IconButton icon="chevron-left" label={t('actions.back')} onPress={() => navigation.goBack()} />}
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-left"
+          label={t('actions.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
       <Column gap="none" isFlexible>
-        <Text role="heading" variant={hasBackButton ? 'subheading' : 'title'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={hasBackButton ? 'subheading' : 'title'}
+          numberOfLines={2}>
           {title}
         </Text>
-        {typeof subtitle === 'string' ? <Text variant="secondary">{subtitle}</Text> : subtitle}
+        {typeof subtitle === 'string' ? (
+          <Text variant="secondary">{subtitle}</Text>
+        ) : (
+          subtitle
+        )}
       </Column>
       {headerRight}
     </Bar>

@@ -1,7 +1,14 @@
 import {durationsMs, radii, spacing} from '@saaf/design-tokens';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet} from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
@@ -14,7 +21,11 @@ const slideDistance = 48;
 
 const styles = StyleSheet.create({
   slider: {maxHeight: '90%'},
-  header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm},
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
 });
 
@@ -41,12 +52,20 @@ function SlideIn({children}) {
 
   useEffect(() => {
     const duration = isMotionReduced ? 0 : durationsMs.medium;
-    const animation = Animated.timing(translateY, {toValue: 0, duration, useNativeDriver: true});
+    const animation = Animated.timing(translateY, {
+      toValue: 0,
+      duration,
+      useNativeDriver: true,
+    });
     animation.start();
     return animation.stop;
   }, [isMotionReduced, translateY]);
 
-  return <Animated.View style={[styles.slider, {transform: [{translateY}]}]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.slider, {transform: [{translateY}]}]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /** A modal bottom sheet. The scrim, the close button and Android's back button call `onClose`. */
@@ -55,18 +74,36 @@ export function Sheet({isVisible, title, onClose, children}) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal visible={isVisible} aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
       <Scrim behavior="padding">
-        <Pressable accessible={false} aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         <SlideIn>
           <Panel $bottomInset={insets.bottom}>
             <Row style={styles.header}>
               <Text role="heading" variant="subheading" isFlexible>
                 {title}
               </Text>
-              <IconButton icon="x" label={t('actions.close')} onPress={onClose} />
+              <IconButton
+                icon="x"
+                label={t('actions.close')}
+                onPress={onClose}
+              />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           </Panel>

@@ -6,10 +6,23 @@ import {Card} from './Card';
 import {Column, Row} from './layout';
 
 /** A block in the shape of content that is loading. */
-export function Skeleton({width = '100%', height = 14, radius = radii.thumbnail}) {
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  radius = radii.thumbnail,
+}) {
   const {colors} = useTheme();
 
-  return <View style={{width, height, borderRadius: radius, backgroundColor: colors.surfaceRaised}} />;
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: radius,
+        backgroundColor: colors.surfaceRaised,
+      }}
+    />
+  );
 }
 
 /** Loading cards in the shape of a row with a thumbnail, two lines and a badge. */

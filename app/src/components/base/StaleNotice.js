@@ -18,7 +18,9 @@ export function StaleNotice({query}) {
     <Row aria-live="polite">
       <Icon name="cloud-off" size={16} color="warning" />
       <Text variant="caption" color="warning">
-        {t('states.lastUpdated', {time: formatDateTime(query.fulfilledTimeStamp)})}
+        {t('states.lastUpdated', {
+          time: formatDateTime(query.fulfilledTimeStamp),
+        })}
       </Text>
     </Row>
   );

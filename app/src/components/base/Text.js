@@ -6,11 +6,8 @@ import {getFontStyle, maxSystemFontScale} from '../../styles/typography';
 const secondaryVariants = ['secondary', 'caption'];
 
 /**
- * @param {object} props
- * @param {string} [props.variant] A variant of styles/typography.js.
- * @param {string} [props.color] A color token name.
- * @param {'left' | 'center' | 'right'} [props.align]
- * @param {boolean} [props.isFlexible] Fills the free space of a Row, and wraps.
+ * All text in the app. `variant` is defined in styles/typography.js and `color` is a token name.
+ * With `isFlexible` it fills the free space of a Row.
  */
 export function Text({
   variant = 'body',

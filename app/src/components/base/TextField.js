@@ -9,7 +9,14 @@ import {Column, Row} from './layout';
 import {Text} from './Text';
 
 const styles = StyleSheet.create({
-  input: {flex: 1, minWidth: 0, minHeight: sizes.button, paddingVertical: spacing.md, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button,
+    paddingVertical: spacing.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: {minHeight: 96, textAlignVertical: 'top'},
 });
 
@@ -34,12 +41,27 @@ export function FieldError({message}) {
 }
 
 /** A labelled TextInput with its error or hint below. Other props go to the TextInput. */
-export function TextField({label, isLabelHidden = false, icon, hint, error, variant = 'body', style, onFocus, onBlur, ...inputProps}) {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  hint,
+  error,
+  variant = 'body',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const {colors, textScale} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const text = inputProps.value || inputProps.placeholder || '';
   // A line height on a TextInput moves the text off center on iOS.
-  const {fontFamily, fontSize, fontWeight} = getFontStyle({variant, text, textScale});
+  const {fontFamily, fontSize, fontWeight} = getFontStyle({
+    variant,
+    text,
+    textScale,
+  });
   const validBorderColor = isFocused ? 'accent' : 'controlBorder';
 
   return (
@@ -48,7 +70,7 @@ export function TextField({label, isLabelHidden = false, icon, hint, error, vari
       <Frame $borderColor={error ? 'textDanger' : validBorderColor}>
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
-          aria-label={label}
+          accessibilityLabel={label}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={maxSystemFontScale}
           placeholderTextColor={colors.textSecondary}
@@ -61,7 +83,12 @@ export function TextField({label, isLabelHidden = false, icon, hint, error, vari
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, {fontFamily, fontSize, fontWeight, color: colors.textPrimary}, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {fontFamily, fontSize, fontWeight, color: colors.textPrimary},
+            style,
+          ]}
           {...inputProps}
         />
       </Frame>

@@ -9,7 +9,12 @@ import {Row} from './layout';
 import {Text} from './Text';
 
 const toastDurationMs = 4500;
-const toneIcons = {accent: 'circle-check', info: 'info', warning: 'triangle-alert', danger: 'circle-alert'};
+const toneIcons = {
+  accent: 'circle-check',
+  info: 'info',
+  warning: 'triangle-alert',
+  danger: 'circle-alert',
+};
 
 const ToastContext = createContext(null);
 
@@ -30,7 +35,12 @@ const Bubble = styled(Row)`
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const controls = useMemo(() => ({showToast: (message, {tone = 'accent'} = {}) => setToast({message, tone})}), []);
+  const controls = useMemo(
+    () => ({
+      showToast: (message, {tone = 'accent'} = {}) => setToast({message, tone}),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -45,7 +55,11 @@ export function ToastProvider({children}) {
     <ToastContext.Provider value={controls}>
       {children}
       {toast && (
-        <Bubble role="status" gap="md" $topInset={insets.top} $color={toneColors[toast.tone]}>
+        <Bubble
+          role="status"
+          gap="md"
+          $topInset={insets.top}
+          $color={toneColors[toast.tone]}>
           <Icon name={toneIcons[toast.tone]} color={toneColors[toast.tone]} />
           <Text variant="label">{toast.message}</Text>
         </Bubble>

@@ -6,12 +6,21 @@ const styles = StyleSheet.create({
 });
 
 /** The base of every control: a Pressable with a role and pressed and disabled states. */
-export function Touchable({role = 'button', disabled, style, ...pressableProps}) {
+export function Touchable({
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

@@ -3,7 +3,16 @@ import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {getColor} from '../../styles/theme';
 
-function FlexBox({direction, gap, align, justify, isFlexible, isWrapping, style, ...viewProps}) {
+function FlexBox({
+  direction,
+  gap,
+  align,
+  justify,
+  isFlexible,
+  isWrapping,
+  style,
+  ...viewProps
+}) {
   const layoutStyle = {
     flexDirection: direction,
     flexWrap: isWrapping ? 'wrap' : 'nowrap',

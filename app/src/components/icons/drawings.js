@@ -28,7 +28,13 @@ export const Urinal = createIcon(
 export const Ramp = createIcon('M2 20h20V10z M5 12l9-5 M10.5 5.5 14 7l-1 3.5');
 
 export const Braille = createIcon(
-  [[8, 5], [8, 12], [16, 12], [8, 19], [16, 5]]
+  [
+    [8, 5],
+    [8, 12],
+    [16, 12],
+    [8, 19],
+    [16, 5],
+  ]
     .map(([x, y]) => `M${x - 1} ${y}a1 1 0 1 0 2 0a1 1 0 1 0-2 0`)
     .join(' '),
 );

@@ -24,7 +24,11 @@ export function NotificationBell() {
   const {data: count = 0} = useGetUnreadCountQuery();
 
   return (
-    <IconButton icon="bell" label={count > 0 ? t('unreadLabel', {count}) : t('title')} isFilled onPress={() => navigation.navigate('Notifications')}>
+    <IconButton
+      icon="bell"
+      label={count > 0 ? t('unreadLabel', {count}) : t('title')}
+      isFilled
+      onPress={() => navigation.navigate('Notifications')}>
       {count > 0 && <UnreadDot />}
     </IconButton>
   );

@@ -32,16 +32,22 @@ export function NotificationRow({notification}) {
   const route = findLinkRoute(url);
   const isUnread = !notification.readAt;
   const age = formatAge(notification.createdAt);
-  const openItem = route.params && (() => navigation.navigate(route.name, route.params));
+  const openItem =
+    route.params && (() => navigation.navigate(route.name, route.params));
 
   return (
-    <Card tone={isUnread ? 'selected' : 'default'} padding="md" onPress={openItem}>
+    <Card
+      tone={isUnread ? 'selected' : 'default'}
+      padding="md"
+      onPress={openItem}>
       <Row gap="md" align="flex-start">
         <IconTile {...(kindIcons[notification.kind] ?? defaultIcon)} />
         <Column gap="xs" isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary">{body}</Text>
-          <Text variant="caption" color={isUnread ? 'textAccent' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            color={isUnread ? 'textAccent' : 'textSecondary'}>
             {isUnread ? `${t('unread')} · ${age}` : age}
           </Text>
         </Column>

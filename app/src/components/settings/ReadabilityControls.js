@@ -4,7 +4,11 @@ import {ThemeProvider} from 'styled-components/native';
 import {useDisplaySettings} from '../../hooks/useDisplaySettings';
 import {ChoiceTile, Column, ListRow, Row, SwitchRow, Text} from '../base';
 
-const sampleVariants = {standard: 'label', large: 'subheading', largest: 'title'};
+const sampleVariants = {
+  standard: 'label',
+  large: 'subheading',
+  largest: 'title',
+};
 
 function removeTextScale(theme) {
   return {...theme, textScale: textScales.standard};
@@ -19,8 +23,15 @@ export function ReadabilityControls({isPadded}) {
     <ThemeProvider theme={removeTextScale}>
       <Row role="radiogroup" aria-label={t('display.textSize')} gap="xs">
         {Object.keys(textScales).map(size => (
-          <ChoiceTile key={size} label={t(`display.textSizes.${size}`)} isSelected={size === textSize} onPress={() => changeSettings({textSize: size})}>
-            <Text variant={sampleVariants[size]} align="center" allowFontScaling={false}>
+          <ChoiceTile
+            key={size}
+            label={t(`display.textSizes.${size}`)}
+            isSelected={size === textSize}
+            onPress={() => changeSettings({textSize: size})}>
+            <Text
+              variant={sampleVariants[size]}
+              align="center"
+              allowFontScaling={false}>
               {t('display.textSample')}
             </Text>
           </ChoiceTile>
@@ -31,8 +42,19 @@ export function ReadabilityControls({isPadded}) {
 
   return (
     <Column gap="none">
-      <SwitchRow icon="contrast" title={t('display.highContrast')} isPadded={isPadded} value={highContrast} onValueChange={value => changeSettings({highContrast: value})} />
-      <ListRow icon="a-large-small" title={t('display.textSize')} isPadded={isPadded} trailing={sizeOptions} />
+      <SwitchRow
+        icon="contrast"
+        title={t('display.highContrast')}
+        isPadded={isPadded}
+        value={highContrast}
+        onValueChange={value => changeSettings({highContrast: value})}
+      />
+      <ListRow
+        icon="a-large-small"
+        title={t('display.textSize')}
+        isPadded={isPadded}
+        trailing={sizeOptions}
+      />
     </Column>
   );
 }

@@ -7,7 +7,13 @@ import {Row, Text} from '../base';
 
 const styles = StyleSheet.create({
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: {position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent'},
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+  },
 });
 
 const DigitBox = styled.View`
@@ -29,13 +35,18 @@ export function CodeInput({label, value, length, hasError, onChange}) {
     <View>
       <Row aria-hidden>
         {Array.from({length}, (_, index) => (
-          <DigitBox key={index} $isCurrent={index === value.length} $borderColor={index === value.length && !hasError ? 'accent' : idleBorderColor}>
+          <DigitBox
+            key={index}
+            $isCurrent={index === value.length}
+            $borderColor={
+              index === value.length && !hasError ? 'accent' : idleBorderColor
+            }>
             <Text variant="title">{value[index]}</Text>
           </DigitBox>
         ))}
       </Row>
       <TextInput
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         autoFocus
         caretHidden

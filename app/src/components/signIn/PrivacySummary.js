@@ -8,6 +8,15 @@ export function PrivacySummary() {
   const {openPrivacyNotice} = useLinks();
 
   return (
-    <Notice icon="shield-check" title={t('privacy.title')} message={t('privacy.summary')} action={{label: t('privacy.readNotice'), role: 'link', onPress: openPrivacyNotice}} />
+    <Notice
+      icon="shield-check"
+      title={t('privacy.title')}
+      message={t('privacy.summary')}
+      action={{
+        label: t('privacy.readNotice'),
+        role: 'link',
+        onPress: openPrivacyNotice,
+      }}
+    />
   );
 }

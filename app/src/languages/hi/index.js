@@ -4,4 +4,4 @@ import format from './format.json';
 import notifications from './notifications.json';
 import signIn from './signIn.json';
 
-export default {common,errors,format,notifications,signIn};
+export default {common, errors, format, notifications, signIn};

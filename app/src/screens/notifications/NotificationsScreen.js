@@ -1,8 +1,16 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CachedList, EmptyState, PermissionNotice, Screen} from '../../components/base';
+import {
+  CachedList,
+  EmptyState,
+  PermissionNotice,
+  Screen,
+} from '../../components/base';
 import {NotificationRow} from '../../components/notifications/NotificationRow';
-import {useListNotificationsInfiniteQuery, useMarkNotificationsReadMutation} from '../../store/notificationsApi';
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkNotificationsReadMutation,
+} from '../../store/notificationsApi';
 import {getPageItems} from '../../store/serverApi';
 
 function renderNotification({item}) {
@@ -17,7 +25,9 @@ export function NotificationsScreen() {
   const lastPage = query.data?.pages.at(-1);
 
   useEffect(() => {
-    const unreadIds = (lastPage?.items ?? []).filter(item => !item.readAt).map(item => item.id);
+    const unreadIds = (lastPage?.items ?? [])
+      .filter(item => !item.readAt)
+      .map(item => item.id);
     if (unreadIds.length > 0) {
       markRead(unreadIds);
     }
@@ -29,8 +39,20 @@ export function NotificationsScreen() {
         query={query}
         items={getPageItems(query.data)}
         renderItem={renderNotification}
-        header={<PermissionNotice permission="notifications" title={t('deniedTitle')} message={t('deniedMessage')} />}
-        empty={<EmptyState icon="bell" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        header={
+          <PermissionNotice
+            permission="notifications"
+            title={t('deniedTitle')}
+            message={t('deniedMessage')}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="bell"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

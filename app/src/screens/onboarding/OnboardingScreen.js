@@ -23,7 +23,14 @@ export function OnboardingScreen() {
   const dispatch = useDispatch();
 
   return (
-    <Screen isPadded={false} footer={<Button label={t('actions.continue')} onPress={() => dispatch(onboardingCompleted())} />}>
+    <Screen
+      isPadded={false}
+      footer={
+        <Button
+          label={t('actions.continue')}
+          onPress={() => dispatch(onboardingCompleted())}
+        />
+      }>
       <CityHero />
       <Panel gap="md">
         <Text role="heading" variant="title">

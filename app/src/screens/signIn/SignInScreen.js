@@ -3,7 +3,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button, Column, IconButton, Notice, Row, Screen, Sheet, Text, TextField} from '../../components/base';
+import {
+  Button,
+  Column,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  Sheet,
+  Text,
+  TextField,
+} from '../../components/base';
 import {Logo} from '../../components/brand/Logo';
 import {LanguagePicker} from '../../components/settings/LanguagePicker';
 import {PrivacySummary} from '../../components/signIn/PrivacySummary';
@@ -13,8 +23,20 @@ import {selectConfig} from '../../store/citySlice';
 import {selectIsSessionExpired} from '../../store/sessionSlice';
 
 const channelInputProps = {
-  sms: {icon: 'phone', inputMode: 'tel', autoComplete: 'tel', textContentType: 'telephoneNumber'},
-  email: {icon: 'mail', inputMode: 'email', autoComplete: 'email', textContentType: 'emailAddress', autoCapitalize: 'none', autoCorrect: false},
+  sms: {
+    icon: 'phone',
+    inputMode: 'tel',
+    autoComplete: 'tel',
+    textContentType: 'telephoneNumber',
+  },
+  email: {
+    icon: 'mail',
+    inputMode: 'email',
+    autoComplete: 'email',
+    textContentType: 'emailAddress',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
 };
 
 const styles = StyleSheet.create({
@@ -33,7 +55,9 @@ export function SignInScreen({navigation}) {
   const [inputs, setInputs] = useState({sms: '', email: ''});
   const [isInputMissing, setIsInputMissing] = useState(false);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
-  const channel = otpChannels.includes(preferredChannel) ? preferredChannel : otpChannels[0];
+  const channel = otpChannels.includes(preferredChannel)
+    ? preferredChannel
+    : otpChannels[0];
   const otherChannel = otpChannels.find(name => name !== channel);
 
   function clearErrors() {
@@ -45,7 +69,9 @@ export function SignInScreen({navigation}) {
     if (isInputMissing || error?.fieldErrors?.destination?.code === 'invalid') {
       return t(`channels.${channel}.invalid`);
     }
-    return error && (getFieldErrorText(error, 'destination') ?? getErrorText(error));
+    return (
+      error && (getFieldErrorText(error, 'destination') ?? getErrorText(error))
+    );
   }
 
   async function sendCode() {
@@ -58,10 +84,22 @@ export function SignInScreen({navigation}) {
   }
 
   return (
-    <Screen footer={<Button label={t('sendCode')} isLoading={isLoading} onPress={sendCode} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('sendCode')}
+          isLoading={isLoading}
+          onPress={sendCode}
+        />
+      }>
       <Row justify="space-between">
         <Logo />
-        <IconButton icon="languages" label={t('display.language')} isFilled onPress={() => setIsChoosingLanguage(true)} />
+        <IconButton
+          icon="languages"
+          label={t('display.language')}
+          isFilled
+          onPress={() => setIsChoosingLanguage(true)}
+        />
       </Row>
       <Column gap="xs" style={styles.intro}>
         <Text role="heading" variant="title">
@@ -69,7 +107,9 @@ export function SignInScreen({navigation}) {
         </Text>
         <Text color="textSecondary">{t('intro')}</Text>
       </Column>
-      {isSessionExpired && <Notice tone="warning" icon="lock" message={t('sessionExpired')} />}
+      {isSessionExpired && (
+        <Notice tone="warning" icon="lock" message={t('sessionExpired')} />
+      )}
       <Column gap="none">
         <TextField
           key={channel}
@@ -100,9 +140,15 @@ export function SignInScreen({navigation}) {
       <Text variant="caption" align="center">
         {t('disclaimer')}
       </Text>
-      <Sheet isVisible={isChoosingLanguage} title={t('display.chooseLanguage')} onClose={() => setIsChoosingLanguage(false)}>
+      <Sheet
+        isVisible={isChoosingLanguage}
+        title={t('display.chooseLanguage')}
+        onClose={() => setIsChoosingLanguage(false)}>
         <LanguagePicker />
-        <Button label={t('actions.done')} onPress={() => setIsChoosingLanguage(false)} />
+        <Button
+          label={t('actions.done')}
+          onPress={() => setIsChoosingLanguage(false)}
+        />
       </Sheet>
     </Screen>
   );

@@ -1,7 +1,15 @@
 import {constraints} from '@saaf/api-client';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, Emblem, FieldError, Screen, Text, useToast} from '../../components/base';
+import {
+  Button,
+  Column,
+  Emblem,
+  FieldError,
+  Screen,
+  Text,
+  useToast,
+} from '../../components/base';
 import {CodeInput} from '../../components/signIn/CodeInput';
 import {useCodeRequest} from '../../hooks/useCodeRequest';
 import {useCountdown} from '../../hooks/useCountdown';
@@ -20,7 +28,12 @@ function ResendButton({resendAtMs, ...buttonProps}) {
       {t('code.resendIn', {seconds})}
     </Text>
   ) : (
-    <Button variant="text" icon="refresh-cw" label={t('code.resend')} {...buttonProps} />
+    <Button
+      variant="text"
+      icon="refresh-cw"
+      label={t('code.resend')}
+      {...buttonProps}
+    />
   );
 }
 
@@ -35,7 +48,9 @@ export function VerifyCodeScreen({navigation, route}) {
   const [verifyOtp, {isLoading}] = useVerifyOtpMutation();
   const [code, setCode] = useState('');
   const [verificationError, setVerificationError] = useState(null);
-  const errorText = resend.error ? getErrorText(resend.error) : verificationError;
+  const errorText = resend.error
+    ? getErrorText(resend.error)
+    : verificationError;
 
   async function verifyCode(enteredCode) {
     if (enteredCode.length < codeLength) {
@@ -72,15 +87,35 @@ export function VerifyCodeScreen({navigation, route}) {
   }
 
   return (
-    <Screen title={t('code.title')} footer={<Button label={t('code.verify')} isLoading={isLoading} onPress={() => verifyCode(code)} />}>
+    <Screen
+      title={t('code.title')}
+      footer={
+        <Button
+          label={t('code.verify')}
+          isLoading={isLoading}
+          onPress={() => verifyCode(code)}
+        />
+      }>
       <Column gap="lg">
-        <Emblem icon={destination.includes('@') ? 'mail' : 'message-square-text'} />
+        <Emblem
+          icon={destination.includes('@') ? 'mail' : 'message-square-text'}
+        />
         <Text color="textSecondary" align="center">
           {t('code.sentTo', {destination})}
         </Text>
-        <CodeInput label={t('code.label')} value={code} length={codeLength} hasError={Boolean(errorText)} onChange={changeCode} />
+        <CodeInput
+          label={t('code.label')}
+          value={code}
+          length={codeLength}
+          hasError={Boolean(errorText)}
+          onChange={changeCode}
+        />
         {errorText && <FieldError message={errorText} />}
-        <ResendButton resendAtMs={resendAtMs} isLoading={resend.isLoading} onPress={resendCode} />
+        <ResendButton
+          resendAtMs={resendAtMs}
+          isLoading={resend.isLoading}
+          onPress={resendCode}
+        />
       </Column>
     </Screen>
   );
