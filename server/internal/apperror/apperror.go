@@ -18,6 +18,8 @@ const (
 	KindUnauthenticated
 	KindForbidden
 	KindNotFound
+	KindMethodNotAllowed
+	KindRequestTimeout
 	KindConflict
 	KindGone
 	KindTooLarge

@@ -1,0 +1,65 @@
+package app
+
+import (
+	"net/http"
+	"slices"
+
+	"saaf.app/server/internal/account"
+	"saaf.app/server/internal/auth"
+	"saaf.app/server/internal/config"
+	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/httpapi"
+	"saaf.app/server/internal/idempotency"
+	"saaf.app/server/internal/jobs"
+	"saaf.app/server/internal/live"
+	"saaf.app/server/internal/media"
+	"saaf.app/server/internal/notification"
+)
+
+// Services holds the connected features of one server.
+type Services struct {
+	*httpapi.Handler
+
+	Sessions  *auth.Sessions
+	Broker    *live.Broker
+	Responses *idempotency.Store
+}
+
+// NewServices connects the features to each other and to the dependencies.
+func NewServices(config config.Config, db *database.DB, dependencies Dependencies) *Services {
+	clock, queue := dependencies.Clock, dependencies.Queue
+	s := &Services{
+		Handler:   &httpapi.Handler{Config: config, DB: db, Clock: clock},
+		Sessions:  &auth.Sessions{DB: db, Clock: clock, SigningKey: config.DeriveKey("session")},
+		Broker:    live.NewBroker(db),
+		Responses: &idempotency.Store{DB: db, Clock: clock},
+	}
+	s.Notifications = &notification.Service{
+		DB: db, Clock: clock, Queue: queue,
+		PushGateways: append([]notification.PushGateway{s.Broker}, dependencies.PushGateways...),
+	}
+	s.Media = &media.Service{
+		DB: db, Clock: clock, Store: dependencies.MediaStore,
+		Signer: media.Signer{PublicURL: config.PublicURL, Key: config.DeriveKey("media"), Clock: clock},
+	}
+	s.SignIn = &account.SignInService{
+		DB: db, Clock: clock, Sessions: s.Sessions, Limits: config.OTP, HashKey: config.DeriveKey("otp"),
+		SMS: dependencies.SMS, Mail: dependencies.Mail, UnlimitedDestinations: dependencies.UnlimitedDestinations,
+	}
+	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker}
+	return s
+}
+
+// ListJobs returns every job definition.
+func (s *Services) ListJobs() []jobs.Definition {
+	return slices.Concat(
+		s.Responses.Jobs(),
+		s.Notifications.Jobs(),
+		s.SignIn.Jobs(),
+	)
+}
+
+// listRoutes returns the handlers outside the contract, by chi pattern.
+func (s *Services) listRoutes() map[string]http.Handler {
+	return map[string]http.Handler{}
+}

@@ -1,0 +1,87 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"net/netip"
+	"runtime/debug"
+	"strings"
+
+	"saaf.app/server/internal/problem"
+)
+
+// ipv6SubscriberBits is the length of the prefix that one IPv6 subscriber controls.
+const ipv6SubscriberBits = 64
+
+func recoverPanics(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		defer func() {
+			cause := recover()
+			if err, ok := cause.(error); ok && errors.Is(err, http.ErrAbortHandler) {
+				panic(err)
+			}
+			if cause != nil {
+				problem.Write(writer, request, fmt.Errorf("panic: %v\n%s", cause, debug.Stack()))
+			}
+		}()
+		next.ServeHTTP(writer, request)
+	})
+}
+
+// writeHandlerError reports the error of a handler. A response that has a Content-Type has begun,
+// so its connection is cut: otherwise a truncated download would look complete.
+func writeHandlerError(writer http.ResponseWriter, request *http.Request, err error) {
+	if writer.Header().Get("Content-Type") != "" {
+		slog.WarnContext(request.Context(), "response aborted", "error", err)
+		panic(http.ErrAbortHandler)
+	}
+	problem.Write(writer, request, err)
+}
+
+// setSecurityHeaders sets strict defaults. Pages and files replace the ones that they must.
+func setSecurityHeaders(publicURL string) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			header := writer.Header()
+			header.Set("Cache-Control", "no-store")
+			header.Set("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
+			header.Set("Referrer-Policy", "no-referrer")
+			header.Set("X-Content-Type-Options", "nosniff")
+			if strings.HasPrefix(publicURL, "https://") {
+				header.Set("Strict-Transport-Security", "max-age=31536000")
+			}
+			next.ServeHTTP(writer, request)
+		})
+	}
+}
+
+type clientAddressKey struct{}
+
+// resolveClientAddress trusts only the X-Forwarded-For entries that the deployment's own proxies
+// appended; a client can forge the ones before them.
+func resolveClientAddress(trustedProxyCount int) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			peer, _ := netip.ParseAddrPort(request.RemoteAddr)
+			address := peer.Addr()
+			hops := strings.Split(strings.Join(request.Header.Values("X-Forwarded-For"), ","), ",")
+			if trustedProxyCount > 0 && trustedProxyCount <= len(hops) {
+				if forwarded, err := netip.ParseAddr(strings.TrimSpace(hops[len(hops)-trustedProxyCount])); err == nil {
+					address = forwarded
+				}
+			}
+			if address = address.Unmap(); address.Is6() {
+				address = netip.PrefixFrom(address, ipv6SubscriberBits).Masked().Addr()
+			}
+			next.ServeHTTP(writer, request.WithContext(context.WithValue(request.Context(), clientAddressKey{}, address)))
+		})
+	}
+}
+
+func getClientAddress(ctx context.Context) netip.Addr {
+	address, _ := ctx.Value(clientAddressKey{}).(netip.Addr)
+	return address
+}
