@@ -40,7 +40,7 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 	}
 	s.Media = &media.Service{
 		DB: db, Clock: clock, Store: dependencies.MediaStore,
-		Signer: media.Signer{PublicURL: config.PublicURL, Key: config.DeriveKey("media"), Clock: clock},
+		Signer: &media.Signer{PublicURL: config.PublicURL, Key: config.DeriveKey("media"), Clock: clock},
 	}
 	s.SignIn = &account.SignInService{
 		DB: db, Clock: clock, Sessions: s.Sessions, Limits: config.OTP, HashKey: config.DeriveKey("otp"),
