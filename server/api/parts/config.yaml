@@ -37,10 +37,12 @@ components:
   schemas:
     PublicConfig:
       type: object
-      required: [timeZone, utcOffsetMinutes, emergencyNumber, publicUrl, otpChannels]
+      required:
+        [timeZone, utcOffsetMinutes, emergencyNumber, publicUrl, otpChannels]
       properties:
         timeZone: {type: string, description: The IANA time zone.}
-        utcOffsetMinutes: {type: integer, description: The current offset of `timeZone`.}
+        utcOffsetMinutes:
+          {type: integer, description: The current offset of `timeZone`.}
         emergencyNumber: {type: string}
         publicUrl:
           type: string
@@ -48,5 +50,6 @@ components:
         otpChannels:
           type: array
           items: {$ref: '#/components/schemas/OtpChannel'}
-        mapStyleUrl: {type: string, description: A MapLibre style for the dashboard.}
+        mapStyleUrl:
+          {type: string, description: A MapLibre style for the dashboard.}
         supportEmail: {type: string}

@@ -19,9 +19,6 @@ import (
 	"saaf.app/server/internal/reference"
 )
 
-// PublicPagePath, followed by an id, is the path that the QR code of a facility opens.
-const PublicPagePath = "/f/"
-
 // Service reads, rates and edits facilities.
 type Service struct {
 	DB     *database.DB
@@ -68,8 +65,8 @@ func (s *Service) reloadAfterChange(ctx context.Context, previous api.Facility) 
 	return current, nil
 }
 
-// GetSummary returns what anyone may know of a facility: its detail without comments.
-func (s *Service) GetSummary(ctx context.Context, id uuid.UUID) (api.FacilityDetail, error) {
+// getSummary returns what anyone may know of a facility: its detail without comments.
+func (s *Service) getSummary(ctx context.Context, id uuid.UUID) (api.FacilityDetail, error) {
 	detail, err := database.CollectOneRow(ctx, s.DB, pgx.RowToStructByNameLax[api.FacilityDetail], `
 		SELECT `+buildColumns("$2")+`, z.name AS zone_name
 		FROM facilities f JOIN zones z ON z.id = f.zone_id
@@ -92,7 +89,7 @@ func (s *Service) GetDetail(
 	if err != nil {
 		return detail, err
 	}
-	if detail, err = s.GetSummary(ctx, id); err != nil {
+	if detail, err = s.getSummary(ctx, id); err != nil {
 		return detail, err
 	}
 	detail.DistanceMeters = measureDistance(origin, detail.Lat, detail.Lon)

@@ -50,7 +50,7 @@ func (s *Service) Get(ctx context.Context, caller auth.Caller, areaID uuid.UUID)
 	}
 
 	schedule.TimeZone = now.Location().String()
-	schedule.CalendarURL = s.PublicURL + "/calendars/" + areaID.String() + ".ics?lang=" + language
+	schedule.CalendarURL = s.PublicURL + CalendarPath + areaID.String() + ".ics?lang=" + language
 	occurrences := listOccurrences(slots, changes, dates)
 	for _, date := range dates {
 		schedule.Days = append(schedule.Days, buildDay(date, occurrences, now.Location()))
