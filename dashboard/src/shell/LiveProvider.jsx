@@ -14,7 +14,6 @@ const operationIdsByEventType = {
     'listReports',
     'getQueueCounts',
     'getReport',
-    'listAssignableWorkers',
     'listDuplicateReports',
   ],
   alert_changed: ['listAlerts'],

@@ -4,6 +4,7 @@ import {useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {toggleItem} from '../../utils/collections';
+import {includesText} from '../../utils/includesText';
 import {Button} from '../Button';
 import {MutedText} from '../Layout';
 import {Popover} from '../Popover';
@@ -37,7 +38,7 @@ export function MultiSelect({
   const summaryId = useId();
   const [searchText, setSearchText] = useState('');
   const matchingOptions = options.filter(option =>
-    option.label.toLowerCase().includes(searchText.trim().toLowerCase()),
+    includesText(option.label, searchText),
   );
 
   const getSummary = () => {

@@ -3,6 +3,7 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useFormSubmission} from '../../hooks/useFormSubmission';
+import {useIdempotencyKey} from '../../hooks/useIdempotencyKey';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../ConfirmDialog';
 import {Dialog} from '../Dialog';
@@ -15,7 +16,7 @@ import {ErrorNotice} from '../Notice';
  *
  * @param {object} props
  * @param {object} props.defaultValues One entry per field.
- * @param {(values: object) => Promise<unknown>} props.onSubmit
+ * @param {(values: object, idempotencyKey: string) => Promise<unknown>} props.onSubmit
  * @param {string} [props.submitLabel] "Save" by default.
  * @param {'primary' | 'danger'} [props.submitVariant]
  * @param {() => void} props.onClose
@@ -35,8 +36,9 @@ export function FormDialog({
   const form = useForm({defaultValues});
   const {isDirty} = form.formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const getIdempotencyKey = useIdempotencyKey();
   const submission = useFormSubmission(form, async values => {
-    await onSubmit(values);
+    await onSubmit(values, getIdempotencyKey(values));
     onClose();
   });
 

@@ -1,33 +1,92 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {SearchInput} from '../../components/fields/SearchInput';
+import {LiveBadge} from '../../components/LiveBadge';
 import {Page} from '../../components/Page';
-import {PagedTable} from '../../components/PagedTable';
-import {ReportFilterBar} from '../../components/ReportFilterBar';
-import {StatusBadge} from '../../components/StatusBadge';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {useReportFilter} from '../../hooks/useReportFilter';
+import {useUrlParams} from '../../hooks/useUrlParams';
+import {BulkActions} from './BulkActions';
+import {ComplaintsEmptyState} from './ComplaintsEmptyState';
+import {ComplaintsTable} from './ComplaintsTable';
+import {ComplaintsToolbar} from './ComplaintsToolbar';
+import {ReportDrawer} from './drawer/ReportDrawer';
+import {RejectReportDialog} from './RejectDialog';
+import {useComplaintFilter} from './useComplaintFilter';
+import {useComplaintRows} from './useComplaintRows';
 
-/** The table of complaints. */
+/** The live table of complaints, with its queues, bulk actions and drawer. */
 export function ComplaintsPage() {
-  const {t} = useTranslation('shell');
-  const reportFilter = useReportFilter();
-  const pages = usePagedQuery('listReports', reportFilter.filter);
-  const columns = [
-    {id: 'zone', header: t('zone'), renderCell: report => report.address},
-    {
-      id: 'status',
-      header: t('filter.status.label'),
-      renderCell: report => <StatusBadge status={report.status} />,
-    },
-  ];
+  const {t} = useTranslation('complaints');
+  const [params, updateParams] = useUrlParams();
+  const complaintFilter = useComplaintFilter();
+  const {filter, queue} = complaintFilter;
+  const pages = usePagedQuery(
+    'listReports',
+    {...filter, queue: queue === 'all' ? undefined : queue},
+    // Frozen rows must not start from a page that was cached earlier.
+    {gcTime: 0},
+  );
+
+  const [isTableInUse, setIsTableInUse] = useState(false);
+  const [reportToReject, setReportToReject] = useState(null);
+  const [selection, setSelection] = useState({ids: []});
+  const selectedIds = selection.pageKey === pages.pageKey ? selection.ids : [];
+  const selectIds = ids => setSelection({pageKey: pages.pageKey, ids});
+  const openReportId = params.get('report');
+  const openReport = id => updateParams({report: id});
+
+  const list = useComplaintRows(
+    pages,
+    isTableInUse ||
+      selectedIds.length > 0 ||
+      Boolean(openReportId ?? reportToReject),
+  );
+  const rows = list.rows ?? [];
+
   return (
-    <Page title={t('pages.complaints')}>
-      <ReportFilterBar reportFilter={reportFilter} />
-      <PagedTable
-        label={t('pages.complaints')}
+    <Page
+      title={t('title')}
+      badge={<LiveBadge />}
+      actions={
+        <SearchInput
+          label={t('searchLabel')}
+          value={complaintFilter.searchText}
+          onChange={search => updateParams({search})}
+        />
+      }
+      drawer={
+        openReportId && (
+          <ReportDrawer
+            reportId={openReportId}
+            listedReports={rows}
+            onOpen={openReport}
+            onReject={setReportToReject}
+          />
+        )
+      }>
+      <ComplaintsToolbar complaintFilter={complaintFilter} list={list} />
+      <ComplaintsTable
         pages={pages}
-        columns={columns}
+        rows={list.rows}
+        openReportId={openReportId}
+        selectedIds={selectedIds}
+        emptyState={<ComplaintsEmptyState complaintFilter={complaintFilter} />}
+        onSelect={selectIds}
+        onOpen={openReport}
+        onReject={setReportToReject}
+        onInUseChange={setIsTableInUse}
       />
+      <BulkActions
+        reports={rows.filter(row => selectedIds.includes(row.id))}
+        onSelect={selectIds}
+      />
+      {reportToReject && (
+        <RejectReportDialog
+          report={reportToReject}
+          onClose={() => setReportToReject(null)}
+        />
+      )}
     </Page>
   );
 }
