@@ -95,7 +95,7 @@ func (s *Service) recordAttempt(ctx context.Context, id uuid.UUID, attempted del
 	var sentAt *time.Time
 	if sendErr == nil {
 		status, sentAt = api.AlertDeliveryStatusSent, &now
-	} else if now.Sub(attempted.CreatedAt) >= retryPeriod {
+	} else if now.Sub(attempted.CreatedAt) >= retryPeriod || errors.Is(sendErr, sms.ErrUnconfigured) {
 		status = api.AlertDeliveryStatusFailed
 		slog.ErrorContext(ctx, "alert SMS failed permanently", "alertId", id, "error", sendErr)
 	}

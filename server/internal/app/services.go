@@ -8,12 +8,15 @@ import (
 	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/httpapi"
 	"saaf.app/server/internal/idempotency"
 	"saaf.app/server/internal/jobs"
 	"saaf.app/server/internal/live"
 	"saaf.app/server/internal/media"
 	"saaf.app/server/internal/notification"
+	"saaf.app/server/internal/open311"
+	"saaf.app/server/internal/schedule"
 )
 
 // Services holds the connected features of one server.
@@ -23,6 +26,7 @@ type Services struct {
 	Sessions  *auth.Sessions
 	Broker    *live.Broker
 	Responses *idempotency.Store
+	Open311   *open311.Service
 }
 
 // NewServices connects the features to each other and to the dependencies.
@@ -47,6 +51,7 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 		SMS: dependencies.SMS, Mail: dependencies.Mail, UnlimitedDestinations: dependencies.UnlimitedDestinations,
 	}
 	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker}
+	s.connectCityServices(dependencies)
 	return s
 }
 
@@ -56,10 +61,15 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.Responses.Jobs(),
 		s.Notifications.Jobs(),
 		s.SignIn.Jobs(),
+		s.Alerts.Jobs(),
 	)
 }
 
 // listRoutes returns the handlers outside the contract, by chi pattern.
 func (s *Services) listRoutes() map[string]http.Handler {
-	return map[string]http.Handler{}
+	return map[string]http.Handler{
+		facility.PublicPagePath + "*": http.HandlerFunc(s.Facilities.ServePublicPage),
+		schedule.CalendarPath + "*":   http.HandlerFunc(s.Schedules.ServeCalendar),
+		open311.BasePath + "*":        s.Open311.NewHandler(),
+	}
 }

@@ -6,11 +6,20 @@ package httpapi
 import (
 	"saaf.app/server/api"
 	"saaf.app/server/internal/account"
+	"saaf.app/server/internal/alert"
+	"saaf.app/server/internal/apikey"
+	"saaf.app/server/internal/area"
+	"saaf.app/server/internal/citation"
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/facility"
+	"saaf.app/server/internal/helpcenter"
 	"saaf.app/server/internal/media"
 	"saaf.app/server/internal/notification"
+	"saaf.app/server/internal/schedule"
+	"saaf.app/server/internal/setup"
+	"saaf.app/server/internal/zone"
 )
 
 // Handler implements every operation of the contract.
@@ -25,4 +34,14 @@ type Handler struct {
 	SignIn        *account.SignInService
 	Notifications *notification.Service
 	Media         *media.Service
+
+	Zones       *zone.Service
+	Areas       *area.Service
+	Citations   *citation.Service
+	Facilities  *facility.Service
+	Schedules   *schedule.Service
+	HelpCenters *helpcenter.Service
+	Alerts      *alert.Service
+	APIKeys     *apikey.Service
+	Setup       *setup.Service
 }
