@@ -69,7 +69,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 
 	server.MediaStore = dependencies.MediaStore
 	server.Services = app.NewServices(settings, databasetest.Open(t, settings.DatabaseURL), dependencies)
-	httpServer.Config.Handler, err = app.NewRouter(server.Services, telemetry.NewMetrics())
+	httpServer.Config.Handler, err = app.NewRouter(server.Services, telemetry.NewMetrics(), dependencies.Dashboard)
 	require.NoError(t, err)
 	stopBroker, err := server.Broker.Start(t.Context())
 	require.NoError(t, err)

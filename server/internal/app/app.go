@@ -6,15 +6,18 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 	"log/slog"
 	"net"
 	"net/http"
+	"strings"
 	"time"
 
 	"golang.org/x/sync/errgroup"
 
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/config"
+	"saaf.app/server/internal/dashboard"
 	"saaf.app/server/internal/database"
 	"saaf.app/server/internal/httpapi"
 	"saaf.app/server/internal/jobs"
@@ -48,6 +51,8 @@ type Dependencies struct {
 	PushGateways []notification.PushGateway
 	// UnlimitedDestinations lists sign-in destinations that have no send limit.
 	UnlimitedDestinations []string
+	// Dashboard holds the built dashboard, or is nil.
+	Dashboard fs.FS
 }
 
 // OpenDatabase connects to the configured database.
@@ -58,14 +63,19 @@ func OpenDatabase(ctx context.Context, config config.Config) (*database.DB, erro
 }
 
 // NewRouter returns the HTTP handler of the services.
-func NewRouter(services *Services, metrics *telemetry.Metrics) (http.Handler, error) {
+func NewRouter(services *Services, metrics *telemetry.Metrics, dashboardFiles fs.FS) (http.Handler, error) {
+	routes := services.listRoutes()
+	dashboardHandler := dashboard.NewHandler(dashboardFiles, services.Config.MapStyleURL)
+	for _, pattern := range []string{"GET /", "GET /dashboard", "GET /dashboard/*"} {
+		routes[pattern] = dashboardHandler
+	}
 	return httpapi.NewRouter(httpapi.RouterOptions{
 		Handler:   services.Handler,
 		Sessions:  services.Sessions,
 		Responses: services.Responses,
 		Metrics:   metrics,
 		Live:      &live.Handler{Broker: services.Broker, Sessions: services.Sessions},
-		Routes:    services.listRoutes(),
+		Routes:    routes,
 	})
 }
 
@@ -83,7 +93,7 @@ func RunServer(ctx context.Context, config config.Config, dependencies Dependenc
 
 	services := NewServices(config, db, dependencies)
 	metrics := newMetrics(services)
-	router, err := NewRouter(services, metrics)
+	router, err := NewRouter(services, metrics, dependencies.Dashboard)
 	if err != nil {
 		return err
 	}
@@ -144,4 +154,9 @@ func newMetrics(services *Services) *telemetry.Metrics {
 		return int(services.DB.Pool().Stat().AcquiredConns())
 	})
 	return metrics
+}
+
+// FormatFatalError returns the one line that an entry point prints before it exits.
+func FormatFatalError(err error) string {
+	return "saaf: " + strings.Join(strings.Fields(err.Error()), " ")
 }

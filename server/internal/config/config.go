@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/url"
 	"reflect"
 	"slices"
@@ -38,6 +39,7 @@ type Config struct {
 	MapStyleURL            string         `env:"MAP_STYLE_URL"`
 	SupportEmail           string         `env:"SUPPORT_EMAIL"`
 	MediaDirectory         string         `env:"MEDIA_DIRECTORY"`
+	LogLevel               slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 
 	OTP  OTP  `envPrefix:"OTP_"`
 	SMTP SMTP `envPrefix:"SMTP_"`

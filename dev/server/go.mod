@@ -1,0 +1,3 @@
+module saaf.app/server/dev
+
+go 1.26.0
