@@ -17,8 +17,3 @@
   font-family: PlusJakartaSans-Bold;
   src: url('@expo-google-fonts/plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf');
 }
-
-@font-face {
-  font-family: PlusJakartaSans-ExtraBold;
-  src: url('@expo-google-fonts/plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf');
-}

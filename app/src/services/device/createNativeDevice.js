@@ -45,7 +45,7 @@ export function createNativeDevice({apiUrl}) {
     player: createPlayer(),
     notifications: createNotificationService(),
     sms: createSmsComposer(),
-    links: createLinkService(),
+    links: createLinkService(apiUrl),
     haptics: createHapticService(),
     push: createPushGateway({apiUrl, network, storage, appState: AppState}),
     background: createBackgroundService(),

@@ -1,4 +1,5 @@
 import {Linking, Platform} from 'react-native';
+import {linkPrefix} from '../../utils/links';
 import {getInitialNotificationUrl, onNotificationTap} from './notifications';
 import {wrapFailure} from './wrapFailure';
 
@@ -12,8 +13,13 @@ function getDirectionsUrl({lat, lon}) {
     : `geo:${lat},${lon}?q=${lat},${lon}`;
 }
 
-/** @returns {import('../deviceServices').LinkService} */
-export function createLinkService() {
+/**
+ * @param {string} apiUrl The origin of the facility pages that QR codes link to.
+ * @returns {import('../deviceServices').LinkService}
+ */
+export function createLinkService(apiUrl) {
+  const toAppUrl = url =>
+    url.replace(`${apiUrl}/f/`, `${linkPrefix}facilities/`);
   const tapListeners = new Set();
   // On a cold start, the tap arrives before the navigator subscribes.
   let pendingTapUrl = null;
@@ -36,11 +42,15 @@ export function createLinkService() {
     openUrl,
     async getInitialUrl() {
       const notificationUrl = await getInitialNotificationUrl();
-      return takePendingTapUrl() ?? notificationUrl ?? Linking.getInitialURL();
+      const url =
+        takePendingTapUrl() ??
+        notificationUrl ??
+        (await Linking.getInitialURL());
+      return url ? toAppUrl(url) : null;
     },
     onUrl(listener) {
       const subscription = Linking.addEventListener('url', ({url}) =>
-        listener(url),
+        listener(toAppUrl(url)),
       );
       tapListeners.add(listener);
       return () => {
