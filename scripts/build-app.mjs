@@ -27,7 +27,7 @@ function bundleJavaScript(platform, directory) {
       resolve('node_modules/react-native/cli.js'),
       'bundle',
       `--platform=${platform}`,
-      '--entry-file=index.js',
+      `--entry-file=${resolve('app/index.js')}`,
       '--dev=false',
       // The native builds leave minification to hermesc too.
       '--minify=false',

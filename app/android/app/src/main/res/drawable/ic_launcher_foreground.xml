@@ -1,14 +1,11 @@
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="108dp"
     android:height="108dp"
-    android:viewportWidth="48"
-    android:viewportHeight="48">
-    <group android:translateX="8" android:translateY="8">
+    android:viewportWidth="76"
+    android:viewportHeight="76">
+    <group android:translateX="14" android:translateY="14">
         <path
-            android:pathData="M15.5,8.5c0.7,4.9 3.1,7.3 8,8c-4.9,0.7 -7.3,3.1 -8,8c-0.7,-4.9 -3.1,-7.3 -8,-8c4.9,-0.7 7.3,-3.1 8,-8zM23,7.5v3.6M21.2,9.3h3.6"
-            android:strokeColor="@color/on_accent"
-            android:strokeLineCap="round"
-            android:strokeLineJoin="round"
-            android:strokeWidth="1.9" />
+            android:fillColor="@color/on_accent"
+            android:pathData="M22,12c1.2,8.4 5.6,12.8 14,14c-8.4,1.2 -12.8,5.6 -14,14c-1.2,-8.4 -5.6,-12.8 -14,-14c8.4,-1.2 12.8,-5.6 14,-14zM35,7c0.5,3.6 2.4,5.5 6,6c-3.6,0.5 -5.5,2.4 -6,6c-0.5,-3.6 -2.4,-5.5 -6,-6c3.6,-0.5 5.5,-2.4 6,-6z" />
     </group>
 </vector>
