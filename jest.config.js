@@ -14,6 +14,7 @@ const webTransform = {
 
 /** Packages that ship ES modules or Flow to React Native. */
 const untranspiledPackages = [
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
