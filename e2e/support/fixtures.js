@@ -7,9 +7,9 @@ import {Server} from './server';
 
 const serverStartTimeoutMs = 180_000;
 
-async function provideServer(options, use) {
+async function provideServer(options, provide) {
   const server = await new Server().start(options);
-  await use(server);
+  await provide(server);
   await server.stop();
 }
 
@@ -38,27 +38,27 @@ export const test = base.extend({
   ],
 
   workerServer: [
-    ({isSeeded}, use) => provideServer({isSeeded}, use),
+    ({isSeeded}, provide) => provideServer({isSeeded}, provide),
     {scope: 'worker', timeout: serverStartTimeoutMs},
   ],
 
-  async server({workerServer, hasOwnServer}, use) {
+  async server({workerServer, hasOwnServer}, provide) {
     if (hasOwnServer) {
-      await provideServer({isSeeded: false}, use);
+      await provideServer({isSeeded: false}, provide);
       return;
     }
-    await use(workerServer);
+    await provide(workerServer);
     await workerServer.setClockOffset(0);
     await workerServer.setSmsFailing(false);
   },
 
-  city: async ({server}, use) => use(await new City(server).create()),
+  city: async ({server}, provide) => provide(await new City(server).create()),
 
   // Depending on `server` closes the pages before the server stops.
-  async openPage({browser, server}, use) {
+  async openPage({browser, server}, provide) {
     const contexts = [];
     const pageErrors = [];
-    await use(async options => {
+    await provide(async options => {
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', webError => pageErrors.push(webError.error()));
@@ -68,8 +68,8 @@ export const test = base.extend({
     expect(pageErrors, `uncaught errors against ${server.name}`).toEqual([]);
   },
 
-  async openPhone({openPage, server, isSeeded}, use) {
-    await use(async options => {
+  async openPhone({openPage, server, isSeeded}, provide) {
+    await provide(async options => {
       const page = await openPage({deviceScaleFactor: isSeeded ? 2 : 1});
       const {preview, apiUrl, inboxUrl} = server;
       const addresses = {previewUrl: preview.url, apiUrl, inboxUrl};
@@ -77,8 +77,8 @@ export const test = base.extend({
     });
   },
 
-  async openDashboard({openPage, server}, use) {
-    await use(async (path, storedValues) => {
+  async openDashboard({openPage, server}, provide) {
+    await provide(async (path, storedValues) => {
       const page = await openPage({viewport: {width: 1440, height: 880}});
       const dashboard = new Dashboard(page, server.dashboard.url);
       await dashboard.open(path, storedValues);
