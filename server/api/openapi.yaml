@@ -1429,7 +1429,7 @@ components:
         - ambiguous_date
         - duplicate_row
         - conflicting_accounts
-        - admin_account
+        - protected_account
         - polygon_repaired
         - name_generated
         - name_repeated

@@ -9,7 +9,7 @@ export const requestTimeoutMs = 20_000;
  * @typedef {object} ApiRequest
  * @property {Record<string, string>} [path] Values for the path template.
  * @property {object} [query] An array value repeats its parameter.
- * @property {object | FormData} [body]
+ * @property {object | FormData | Blob} [body]
  * @property {string} [idempotencyKey]
  * @property {AbortSignal} [signal]
  * @property {'json' | 'blob' | 'text'} [responseType]
@@ -29,6 +29,14 @@ function expandPath(template, values) {
   return template.replace(/{(\w+)}/g, (_, name) =>
     encodeURIComponent(values[name]),
   );
+}
+
+/** Returns undefined for a JSON body. */
+function getUploadContentType(body) {
+  if (body instanceof FormData) {
+    return 'multipart/form-data';
+  }
+  return body instanceof Blob ? 'application/octet-stream' : undefined;
 }
 
 /** Aborts `signal` once `restart` has not been called for `timeoutMs`. */
@@ -95,7 +103,7 @@ export function createApiClient({
   async function fetchResponse(operation, request, token) {
     const {signal, onProgress, responseType} = request;
     const idleTimeout = startIdleTimeout(request.timeoutMs ?? requestTimeoutMs);
-    const isUpload = request.body instanceof FormData;
+    const contentType = getUploadContentType(request.body);
     const reportUploadProgress = event => {
       idleTimeout.restart();
       onProgress?.(event.progress);
@@ -113,11 +121,11 @@ export function createApiClient({
         headers: {
           Authorization: token ? `Bearer ${token}` : undefined,
           'Idempotency-Key': request.idempotencyKey,
-          'Content-Type': isUpload ? 'multipart/form-data' : undefined,
+          'Content-Type': contentType,
         },
         responseType,
         signal: idleTimeout.signal,
-        onUploadProgress: isUpload ? reportUploadProgress : undefined,
+        onUploadProgress: contentType ? reportUploadProgress : undefined,
         onDownloadProgress:
           responseType === 'blob' ? idleTimeout.restart : undefined,
       });

@@ -11,6 +11,7 @@ import (
 	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/httpapi"
 	"saaf.app/server/internal/idempotency"
+	"saaf.app/server/internal/importer"
 	"saaf.app/server/internal/jobs"
 	"saaf.app/server/internal/live"
 	"saaf.app/server/internal/media"
@@ -52,6 +53,7 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 	}
 	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker}
 	s.connectCityServices(dependencies)
+	s.Imports = &importer.Service{DB: db, Clock: clock, Accounts: s.Accounts}
 	return s
 }
 
@@ -61,6 +63,7 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.Responses.Jobs(),
 		s.Notifications.Jobs(),
 		s.SignIn.Jobs(),
+		s.Imports.Jobs(),
 		s.Alerts.Jobs(),
 	)
 }

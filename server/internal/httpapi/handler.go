@@ -15,6 +15,7 @@ import (
 	"saaf.app/server/internal/database"
 	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/helpcenter"
+	"saaf.app/server/internal/importer"
 	"saaf.app/server/internal/media"
 	"saaf.app/server/internal/notification"
 	"saaf.app/server/internal/schedule"
@@ -32,6 +33,7 @@ type Handler struct {
 
 	Accounts      *account.Service
 	SignIn        *account.SignInService
+	Imports       *importer.Service
 	Notifications *notification.Service
 	Media         *media.Service
 
