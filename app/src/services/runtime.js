@@ -1,11 +1,11 @@
 import {createApiClient} from '@saaf/api-client';
 import {findSupportedLanguage} from '../languages';
+import {cacheDeliveredItem} from '../store/cacheDeliveredItem';
 import {createStore} from '../store/createStore';
 import {
   selectDisplaySettings,
   selectIsOnboarded,
 } from '../store/preferencesSlice';
-import {refreshQueries} from '../store/refreshQueries';
 import {profileChanged} from '../store/sessionSlice';
 import {expireSession, restoreSession, signIn} from '../store/sessionThunks';
 import {createCredentials} from './credentials';
@@ -41,8 +41,8 @@ function createRuntime(device) {
   const outbox = createOutbox({
     device,
     api: apiClient,
-    onDelivered: () =>
-      store.dispatch(refreshQueries(['Report', 'Task', 'Shift', 'Facility'])),
+    onDelivered: (item, result) =>
+      store.dispatch(cacheDeliveredItem(item, result)),
   });
   const {store, persistor, rehydration} = createStore({
     device,

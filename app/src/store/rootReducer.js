@@ -1,10 +1,12 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {createMigrate, createTransform, persistReducer} from 'redux-persist';
 import {citySlice} from './citySlice';
+import {completionDraftsSlice} from './completionDraftsSlice';
 import {deviceStatusSlice} from './deviceStatusSlice';
 import {limitCache} from './limitCache';
 import {locationSlice} from './locationSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {reportDraftSlice} from './reportDraftSlice';
 import {serverApi} from './serverApi';
 import {sessionSlice} from './sessionSlice';
 
@@ -53,9 +55,11 @@ export function createRootReducer(storage) {
     },
     combineReducers({
       city: citySlice.reducer,
+      completionDrafts: completionDraftsSlice.reducer,
       deviceStatus: deviceStatusSlice.reducer,
       location: locationSlice.reducer,
       preferences: preferencesSlice.reducer,
+      reportDraft: reportDraftSlice.reducer,
       serverApi: createCacheReducer(storage),
       session: sessionSlice.reducer,
     }),

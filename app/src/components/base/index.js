@@ -1,5 +1,6 @@
 export {Badge} from './Badge';
 export {Button} from './Button';
+export {ButtonPair} from './ButtonPair';
 export {CachedList} from './CachedList';
 export {Card} from './Card';
 export {Chip, ChipRow} from './Chip';

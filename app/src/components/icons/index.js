@@ -24,6 +24,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
@@ -119,6 +120,7 @@ export const icons = {
   'circle-dot': CircleDot,
   'circle-pause': CirclePause,
   'circle-play': CirclePlay,
+  'circle-stop': CircleStop,
   'circle-x': CircleX,
   'clipboard-list': ClipboardList,
   clock: Clock,

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {useOutboxScheduler} from '../../hooks/useOutboxScheduler';
 import {usePermission} from '../../hooks/usePermission';
 
 function useNotificationPrompt() {
@@ -14,6 +15,7 @@ function useNotificationPrompt() {
 /** Runs the work that lasts as long as a session. It renders nothing. */
 export function SignedInServices() {
   useNotificationPrompt();
+  useOutboxScheduler();
 
   return null;
 }

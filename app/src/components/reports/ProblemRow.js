@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {categoryIcons} from '../../utils/reports';
+import {Card, Column, Row, Text} from '../base';
+import {Thumbnail} from '../media/Thumbnail';
+
+/**
+ * The list row that reports and tasks share: photo, category, address and badges.
+ *
+ * @param {object} props
+ * @param {{category: string, address?: string, thumbnailUrl?: string}} props.report
+ * @param {import('react').ReactNode} [props.trailing] Follows the category.
+ * @param {() => void} props.onPress
+ * @param {import('react').ReactNode} props.children The badges.
+ */
+export function ProblemRow({
+  report: {category, address, thumbnailUrl},
+  trailing,
+  onPress,
+  children,
+}) {
+  const {t} = useTranslation();
+
+  return (
+    <Card padding="md" onPress={onPress}>
+      <Row gap="md">
+        <Thumbnail uri={thumbnailUrl} fallbackIcon={categoryIcons[category]} />
+        <Column gap="xs" isFlexible>
+          <Column gap="none">
+            <Row justify="space-between" align="baseline">
+              <Text variant="bodyStrong" isFlexible>
+                {t(`categories.${category}`)}
+              </Text>
+              {trailing}
+            </Row>
+            {address ? (
+              <Text variant="caption" numberOfLines={1}>
+                {address}
+              </Text>
+            ) : null}
+          </Column>
+          <Row gap="xs" isWrapping>
+            {children}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

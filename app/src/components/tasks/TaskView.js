@@ -1,0 +1,106 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useTheme} from 'styled-components/native';
+import {useDevice} from '../../hooks/useDevice';
+import {useFormat} from '../../hooks/useFormat';
+import {useServerNow} from '../../hooks/useServerNow';
+import {useTaskActions} from '../../hooks/useTaskActions';
+import {selectLastFix} from '../../store/locationSlice';
+import {getDistanceMeters} from '../../utils/geo';
+import {getRegionAround} from '../../utils/mapRegion';
+import {isTaskEnded, maxStartDistanceMeters} from '../../utils/tasks';
+import {Column, Screen, StaleNotice} from '../base';
+import {ProblemOverview} from '../reports/ProblemOverview';
+import {ReportLocation} from '../reports/ReportLocation';
+import {CompletionFields} from './CompletionFields';
+import {DueBadge, TaskStatusBadge} from './TaskBadges';
+import {TaskFooter} from './TaskFooter';
+import {
+  hasStepObstacle,
+  StepObstacleNotices,
+  TaskStatusNotices,
+} from './TaskNotices';
+
+const mapMarginMeters = 130;
+
+/** Beyond this distance the map shows the task alone. */
+const maxRouteMeters = 3000;
+
+function TaskLocation({report}) {
+  const {t} = useTranslation('tasks');
+  const {formatDistance} = useFormat();
+  const {colors} = useTheme();
+  const lastFix = useSelector(selectLastFix);
+  const distanceMeters = lastFix
+    ? getDistanceMeters(lastFix, report)
+    : Infinity;
+  const route = distanceMeters <= maxRouteMeters ? [lastFix, report] : [report];
+
+  return (
+    <ReportLocation
+      report={report}
+      subtitle={
+        lastFix && t('distance', {distance: formatDistance(distanceMeters)})
+      }
+      region={getRegionAround(route, mapMarginMeters)}
+      circle={{
+        lat: report.lat,
+        lon: report.lon,
+        radiusM: maxStartDistanceMeters,
+      }}
+      line={route.length > 1 ? {points: route, color: colors.info} : undefined}
+      userPosition={lastFix ?? undefined}
+    />
+  );
+}
+
+/** Task detail once the `query` of `useTask` has data. */
+export function TaskView({query}) {
+  const {t} = useTranslation('tasks');
+  const {files} = useDevice();
+  const task = query.currentData;
+  const actions = useTaskActions(task);
+  const nowMs = useServerNow();
+  const scrollRef = useRef(null);
+  const isActive = !isTaskEnded(task) && task.availableActions.length > 0;
+  const draftPhoto =
+    task.status === 'started' ? actions.completionDraft?.photo : undefined;
+  const afterPhotoUrl = draftPhoto
+    ? files.getUri(draftPhoto)
+    : task.afterPhotoUrl;
+
+  return (
+    <Screen
+      title={t('detailTitleWithReference', {reference: task.report.reference})}
+      headerRight={
+        isActive && (
+          <Column>
+            <DueBadge dueAt={task.report.dueAt} nowMs={nowMs} />
+          </Column>
+        )
+      }
+      isPadded={false}
+      footer={isActive && <TaskFooter task={task} actions={actions} />}
+      scrollRef={scrollRef}
+      onRefresh={query.refetch}>
+      <ProblemOverview
+        report={{
+          ...task.report,
+          beforePhotoUrl: task.beforePhotoUrl,
+          afterPhotoUrl,
+        }}
+        badge={<TaskStatusBadge task={task} />}>
+        <StaleNotice query={query} />
+        <TaskStatusNotices task={task} />
+        {draftPhoto && <CompletionFields task={task} actions={actions} />}
+        <TaskLocation report={task.report} />
+        {isActive && hasStepObstacle(actions) && (
+          <Column onLayout={() => scrollRef.current.scrollToEnd()}>
+            <StepObstacleNotices actions={actions} />
+          </Column>
+        )}
+      </ProblemOverview>
+    </Screen>
+  );
+}
