@@ -51,15 +51,15 @@ class PushClient {
 }
 
 const test = base.extend({
-  async client({server, city}, use) {
+  async client({server, city}, provide) {
     const client = new PushClient(server.apiUrl, city.citizen);
-    await use(client);
+    await provide(client);
     await client.gateway.unregister();
   },
 
   /** Assigns a new report, waits until it is in the feed, and returns its id. */
-  async notifyCitizen({city}, use) {
-    await use(async () => {
+  async notifyCitizen({city}, provide) {
+    await provide(async () => {
       const report = await city.addReport();
       await city.assignReport(report);
       await expect
