@@ -85,6 +85,7 @@ CREATE TABLE tasks (
     ended_at                timestamptz,
     end_lat                 double precision,
     end_lon                 double precision,
+    end_distance_meters     integer,
     is_location_mocked      boolean NOT NULL DEFAULT false,
     before_photo_id         uuid,
     after_photo_id          uuid,
