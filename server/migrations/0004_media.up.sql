@@ -21,9 +21,8 @@ CREATE UNIQUE INDEX media_evidence_index ON media (sha256) WHERE is_evidence;
 CREATE TABLE photo_hashes (
     media_id uuid PRIMARY KEY REFERENCES media ON DELETE CASCADE,
     -- A 64-bit perceptual hash.
-    hash     bigint NOT NULL,
-    -- The four 16-bit parts of hash, each tagged with its position. Two hashes
-    -- that differ in at most 3 bits have a part in common.
+    hash     bit(64) NOT NULL,
+    -- The four 16-bit parts of hash, each tagged with its position.
     bands    integer[] NOT NULL
 );
 

@@ -103,7 +103,6 @@ CREATE INDEX tasks_report_index ON tasks (report_id);
 CREATE UNIQUE INDEX tasks_active_index ON tasks (report_id) WHERE status IN ('open', 'accepted', 'started');
 CREATE INDEX tasks_open_index ON tasks (zone_id) WHERE status = 'open';
 CREATE INDEX tasks_worker_index ON tasks (worker_id, ended_at);
-CREATE INDEX tasks_deadline_index ON tasks (start_deadline) WHERE status = 'accepted';
 CREATE INDEX tasks_verification_index ON tasks (ended_at) WHERE is_verification_pending;
 
 -- The workers who lost a task because they did not start it in time.

@@ -15,6 +15,7 @@ import (
 	"saaf.app/server/internal/apperror"
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/jobs"
 )
 
 const expiryBatchSize = 500
@@ -25,6 +26,11 @@ type Service struct {
 	Store  Store
 	Signer *Signer
 	Clock  clock.Clock
+}
+
+// Jobs returns the job that deletes expired files.
+func (s *Service) Jobs() []jobs.Definition {
+	return []jobs.Definition{jobs.Recurring("media:delete_expired", "@every 10m", s.DeleteExpired)}
 }
 
 // File is a stored file that is ready to be served.

@@ -168,3 +168,12 @@ func Move(ctx context.Context, tx pgx.Tx, id uuid.UUID, point geo.Point, zoneID 
 	}
 	return nil
 }
+
+// AddReviewReason puts a report in the Review queue, or adds to the reasons why it is there.
+func AddReviewReason(ctx context.Context, tx pgx.Tx, id uuid.UUID, reason api.ReviewReason) error {
+	_, err := tx.Exec(ctx, `UPDATE reports SET review_reasons = array_append(review_reasons, $2) WHERE id = $1`, id, reason)
+	if err != nil {
+		return fmt.Errorf("add review reason to report %s: %w", id, err)
+	}
+	return nil
+}

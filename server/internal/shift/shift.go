@@ -36,11 +36,7 @@ type Service struct {
 
 // Jobs returns the job that closes forgotten shifts.
 func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{{
-		Type:     "shift:close_expired",
-		Schedule: "@every 1m",
-		Handle:   func(ctx context.Context, _ uuid.UUID) error { return s.CloseExpired(ctx) },
-	}}
+	return []jobs.Definition{jobs.Recurring("shift:close_expired", "@every 1m", s.CloseExpired)}
 }
 
 // Start opens a shift at its capture time, but never inside the worker's previous shift.
