@@ -2,9 +2,6 @@ package app
 
 import (
 	"cmp"
-	"context"
-
-	"github.com/google/uuid"
 
 	"saaf.app/server/internal/alert"
 	"saaf.app/server/internal/apikey"
@@ -29,7 +26,7 @@ func (s *Services) connectCityServices(dependencies Dependencies) {
 	s.Citations = &citation.Service{DB: db, Clock: clock}
 	s.Facilities = &facility.Service{
 		DB: db, Clock: clock, Signer: s.Media.Signer, PublicURL: publicURL,
-		OnDirty: func(context.Context, uuid.UUID) error { return nil },
+		OnDirty: s.Cleaning.HandleDirtyFacility,
 	}
 	s.Schedules = &schedule.Service{DB: db, Clock: clock, PublicURL: publicURL}
 	s.HelpCenters = &helpcenter.Service{DB: db, Clock: clock, SMS: smsGateway}
@@ -40,6 +37,6 @@ func (s *Services) connectCityServices(dependencies Dependencies) {
 	s.APIKeys = &apikey.Service{DB: db, Clock: clock}
 	s.Open311 = &open311.Service{
 		DB: db, Clock: clock, Signer: s.Media.Signer, PublicURL: publicURL, SupportEmail: s.Config.SupportEmail,
-		Authenticate: s.APIKeys.Authenticate,
+		Authenticate: s.APIKeys.Authenticate, SubmitReport: s.Lifecycle.SubmitExternalReport,
 	}
 }

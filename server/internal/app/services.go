@@ -8,6 +8,7 @@ import (
 	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/escalation"
 	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/httpapi"
 	"saaf.app/server/internal/idempotency"
@@ -18,6 +19,7 @@ import (
 	"saaf.app/server/internal/notification"
 	"saaf.app/server/internal/open311"
 	"saaf.app/server/internal/schedule"
+	"saaf.app/server/internal/verification"
 )
 
 // Services holds the connected features of one server.
@@ -28,6 +30,9 @@ type Services struct {
 	Broker    *live.Broker
 	Responses *idempotency.Store
 	Open311   *open311.Service
+
+	Verification *verification.Service
+	Escalation   *escalation.Service
 }
 
 // NewServices connects the features to each other and to the dependencies.
@@ -52,6 +57,7 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 		SMS: dependencies.SMS, Mail: dependencies.Mail, UnlimitedDestinations: dependencies.UnlimitedDestinations,
 	}
 	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker}
+	s.connectReportServices(queue)
 	s.connectCityServices(dependencies)
 	s.Imports = &importer.Service{DB: db, Clock: clock, Accounts: s.Accounts}
 	return s
@@ -65,6 +71,11 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.SignIn.Jobs(),
 		s.Imports.Jobs(),
 		s.Alerts.Jobs(),
+		s.Media.Jobs(),
+		s.Shifts.Jobs(),
+		s.Dispatch.Jobs(),
+		s.Verification.Jobs(),
+		s.Escalation.Jobs(),
 	)
 }
 

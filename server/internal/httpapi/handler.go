@@ -10,16 +10,23 @@ import (
 	"saaf.app/server/internal/apikey"
 	"saaf.app/server/internal/area"
 	"saaf.app/server/internal/citation"
+	"saaf.app/server/internal/cleaning"
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/dispatch"
+	"saaf.app/server/internal/duplicate"
 	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/helpcenter"
 	"saaf.app/server/internal/importer"
+	"saaf.app/server/internal/lifecycle"
 	"saaf.app/server/internal/media"
 	"saaf.app/server/internal/notification"
+	"saaf.app/server/internal/report"
 	"saaf.app/server/internal/schedule"
 	"saaf.app/server/internal/setup"
+	"saaf.app/server/internal/shift"
+	"saaf.app/server/internal/task"
 	"saaf.app/server/internal/zone"
 )
 
@@ -36,6 +43,14 @@ type Handler struct {
 	Imports       *importer.Service
 	Notifications *notification.Service
 	Media         *media.Service
+
+	Reports    *report.Service
+	Tasks      *task.Service
+	Shifts     *shift.Service
+	Lifecycle  *lifecycle.Service
+	Dispatch   *dispatch.Service
+	Duplicates *duplicate.Service
+	Cleaning   *cleaning.Service
 
 	Zones       *zone.Service
 	Areas       *area.Service

@@ -65,6 +65,9 @@ func readFilePart(form *multipart.Reader) ([]byte, error) {
 	if err == nil {
 		content, err = io.ReadAll(io.LimitReader(part, MaxFileBytes+1))
 	}
+	if transportError, isTransportError := errors.AsType[*apperror.Error](err); isTransportError {
+		return nil, transportError
+	}
 	if _, isBodyTooLarge := errors.AsType[*http.MaxBytesError](err); isBodyTooLarge || len(content) > MaxFileBytes {
 		return nil, newTooLargeError()
 	}
