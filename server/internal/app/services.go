@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"saaf.app/server/internal/account"
+	"saaf.app/server/internal/analytics"
 	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
@@ -60,6 +61,7 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 	s.connectReportServices(queue)
 	s.connectCityServices(dependencies)
 	s.Imports = &importer.Service{DB: db, Clock: clock, Accounts: s.Accounts}
+	s.Analytics = &analytics.Service{DB: db, Clock: clock}
 	return s
 }
 
@@ -70,6 +72,7 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.Notifications.Jobs(),
 		s.SignIn.Jobs(),
 		s.Imports.Jobs(),
+		s.Analytics.Jobs(),
 		s.Alerts.Jobs(),
 		s.Media.Jobs(),
 		s.Shifts.Jobs(),

@@ -7,6 +7,7 @@ import (
 	"saaf.app/server/api"
 	"saaf.app/server/internal/account"
 	"saaf.app/server/internal/alert"
+	"saaf.app/server/internal/analytics"
 	"saaf.app/server/internal/apikey"
 	"saaf.app/server/internal/area"
 	"saaf.app/server/internal/citation"
@@ -61,4 +62,5 @@ type Handler struct {
 	Alerts      *alert.Service
 	APIKeys     *apikey.Service
 	Setup       *setup.Service
+	Analytics   *analytics.Service
 }
