@@ -29,6 +29,8 @@ type Service struct {
 	DB     *database.DB
 	Clock  clock.Clock
 	Broker *live.Broker
+	// ReleaseWorkerTasks reopens the tasks of a worker, in the transaction of ctx.
+	ReleaseWorkerTasks func(ctx context.Context, workerID uuid.UUID) error
 }
 
 // GetUser returns one account.

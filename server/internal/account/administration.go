@@ -124,6 +124,9 @@ func (s *Service) applyAccessChanges(ctx context.Context, tx pgx.Tx, actorID uui
 		}
 	}
 	s.Broker.DisconnectUser(ctx, after.ID)
+	if before.Role == api.RoleWorker && (after.Role != api.RoleWorker || after.IsSuspended) {
+		return s.ReleaseWorkerTasks(ctx, after.ID)
+	}
 	return nil
 }
 

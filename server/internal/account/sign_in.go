@@ -8,7 +8,6 @@ import (
 	"errors"
 	"fmt"
 	"math/big"
-	"net/netip"
 	"slices"
 	"time"
 
@@ -73,7 +72,7 @@ func (s *SignInService) ListChannels() []api.OtpChannel {
 
 // SendCode sends a new code, which replaces the destination's earlier ones. It never reads the
 // table of users, so its response cannot reveal whether an account exists.
-func (s *SignInService) SendCode(ctx context.Context, request api.OtpRequest, client netip.Addr) (api.OtpChallenge, error) {
+func (s *SignInService) SendCode(ctx context.Context, request api.OtpRequest) (api.OtpChallenge, error) {
 	destination, err := s.parseReachableDestination(request.Destination)
 	if err != nil {
 		return api.OtpChallenge{}, err
@@ -84,7 +83,7 @@ func (s *SignInService) SendCode(ctx context.Context, request api.OtpRequest, cl
 	}
 	code := issuedCode{
 		id: database.NewID(), destination: destination, value: fmt.Sprintf("%06d", number),
-		clientHMAC: s.computeHMAC(client.String()), createdAt: s.Clock.Now(),
+		clientHMAC: s.computeHMAC(auth.GetClientAddress(ctx).String()), createdAt: s.Clock.Now(),
 	}
 	if err := s.reserveCode(ctx, code); err != nil {
 		return api.OtpChallenge{}, err

@@ -10,7 +10,7 @@ import (
 func (h *Handler) RequestOtp(
 	ctx context.Context, request api.RequestOtpRequestObject,
 ) (api.RequestOtpResponseObject, error) {
-	challenge, err := h.SignIn.SendCode(ctx, *request.Body, getClientAddress(ctx))
+	challenge, err := h.SignIn.SendCode(ctx, *request.Body)
 	return api.RequestOtp200JSONResponse(challenge), err
 }
 

@@ -1,20 +1,15 @@
 package httpapi
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
-	"net/netip"
 	"runtime/debug"
 	"strings"
 
 	"saaf.app/server/internal/problem"
 )
-
-// ipv6SubscriberBits is the length of the prefix that one IPv6 subscriber controls.
-const ipv6SubscriberBits = 64
 
 func recoverPanics(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
@@ -56,32 +51,4 @@ func setSecurityHeaders(publicURL string) func(http.Handler) http.Handler {
 			next.ServeHTTP(writer, request)
 		})
 	}
-}
-
-type clientAddressKey struct{}
-
-// resolveClientAddress trusts only the X-Forwarded-For entries that the deployment's own proxies
-// appended; a client can forge the ones before them.
-func resolveClientAddress(trustedProxyCount int) func(http.Handler) http.Handler {
-	return func(next http.Handler) http.Handler {
-		return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-			peer, _ := netip.ParseAddrPort(request.RemoteAddr)
-			address := peer.Addr()
-			hops := strings.Split(strings.Join(request.Header.Values("X-Forwarded-For"), ","), ",")
-			if trustedProxyCount > 0 && trustedProxyCount <= len(hops) {
-				if forwarded, err := netip.ParseAddr(strings.TrimSpace(hops[len(hops)-trustedProxyCount])); err == nil {
-					address = forwarded
-				}
-			}
-			if address = address.Unmap(); address.Is6() {
-				address = netip.PrefixFrom(address, ipv6SubscriberBits).Masked().Addr()
-			}
-			next.ServeHTTP(writer, request.WithContext(context.WithValue(request.Context(), clientAddressKey{}, address)))
-		})
-	}
-}
-
-func getClientAddress(ctx context.Context) netip.Addr {
-	address, _ := ctx.Value(clientAddressKey{}).(netip.Addr)
-	return address
 }

@@ -41,7 +41,7 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	config := options.Handler.Config
 	router := chi.NewRouter()
 	router.Use(options.Metrics.ObserveRequests, recoverPanics, setSecurityHeaders(config.PublicURL),
-		resolveClientAddress(config.TrustedProxyCount), allowOrigins(config.AllowedOrigins), middleware.GetHead)
+		auth.ResolveClientAddress(config.TrustedProxyCount), allowOrigins(config.AllowedOrigins), middleware.GetHead)
 	router.NotFound(respondWith(apperror.KindNotFound, "no operation has this path"))
 	router.MethodNotAllowed(respondWith(apperror.KindMethodNotAllowed, "this path has no operation with this method"))
 	router.Method(http.MethodGet, "/live", options.Live)
