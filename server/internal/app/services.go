@@ -9,6 +9,7 @@ import (
 	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/deletion"
 	"saaf.app/server/internal/escalation"
 	"saaf.app/server/internal/facility"
 	"saaf.app/server/internal/httpapi"
@@ -19,6 +20,7 @@ import (
 	"saaf.app/server/internal/media"
 	"saaf.app/server/internal/notification"
 	"saaf.app/server/internal/open311"
+	"saaf.app/server/internal/privacy"
 	"saaf.app/server/internal/schedule"
 	"saaf.app/server/internal/verification"
 )
@@ -57,8 +59,9 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 		DB: db, Clock: clock, Sessions: s.Sessions, Limits: config.OTP, HashKey: config.DeriveKey("otp"),
 		SMS: dependencies.SMS, Mail: dependencies.Mail, UnlimitedDestinations: dependencies.UnlimitedDestinations,
 	}
-	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker}
 	s.connectReportServices(queue)
+	s.Accounts = &account.Service{DB: db, Clock: clock, Broker: s.Broker, ReleaseWorkerTasks: s.Lifecycle.ReleaseWorkerTasks}
+	s.Deletions = &deletion.Service{DB: db, Clock: clock, Queue: queue, Broker: s.Broker, Lifecycle: s.Lifecycle}
 	s.connectCityServices(dependencies)
 	s.Imports = &importer.Service{DB: db, Clock: clock, Accounts: s.Accounts}
 	s.Analytics = &analytics.Service{DB: db, Clock: clock}
@@ -71,6 +74,7 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.Responses.Jobs(),
 		s.Notifications.Jobs(),
 		s.SignIn.Jobs(),
+		s.Deletions.Jobs(),
 		s.Imports.Jobs(),
 		s.Analytics.Jobs(),
 		s.Alerts.Jobs(),
@@ -84,7 +88,12 @@ func (s *Services) ListJobs() []jobs.Definition {
 
 // listRoutes returns the handlers outside the contract, by chi pattern.
 func (s *Services) listRoutes() map[string]http.Handler {
+	pages := &privacy.Pages{SignIn: s.SignIn, Deletions: s.Deletions, SupportEmail: s.Config.SupportEmail}
 	return map[string]http.Handler{
+		"GET /privacy":                http.HandlerFunc(pages.ServeNotice),
+		"GET /privacy.css":            http.HandlerFunc(pages.ServeStylesheet),
+		"GET /delete-account":         http.HandlerFunc(pages.ServeDeletionForm),
+		"POST /delete-account":        http.HandlerFunc(pages.SubmitDeletionForm),
 		facility.PublicPagePath + "*": http.HandlerFunc(s.Facilities.ServePublicPage),
 		schedule.CalendarPath + "*":   http.HandlerFunc(s.Schedules.ServeCalendar),
 		open311.BasePath + "*":        s.Open311.NewHandler(),

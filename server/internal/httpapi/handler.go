@@ -15,6 +15,7 @@ import (
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/config"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/deletion"
 	"saaf.app/server/internal/dispatch"
 	"saaf.app/server/internal/duplicate"
 	"saaf.app/server/internal/facility"
@@ -41,6 +42,7 @@ type Handler struct {
 
 	Accounts      *account.Service
 	SignIn        *account.SignInService
+	Deletions     *deletion.Service
 	Imports       *importer.Service
 	Notifications *notification.Service
 	Media         *media.Service
