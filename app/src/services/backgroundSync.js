@@ -1,9 +1,14 @@
+import {renewReminders} from './reminders';
 import {getRuntime} from './runtime';
 
 /** The task that runs, with no screens, when the operating system wakes the app. */
 export async function runBackgroundSync(device) {
-  const {ready, outbox, persistor} = getRuntime(device);
-  await ready;
-  await Promise.all([outbox.sendAll(), device.push.fetchMessages()]);
-  await persistor.flush();
+  const runtime = getRuntime(device);
+  await runtime.ready;
+  await Promise.all([
+    runtime.outbox.sendAll(),
+    device.push.fetchMessages(),
+    renewReminders(device, runtime),
+  ]);
+  await runtime.persistor.flush();
 }

@@ -6,6 +6,7 @@ import {deviceStatusSlice} from './deviceStatusSlice';
 import {limitCache} from './limitCache';
 import {locationSlice} from './locationSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {ratingDraftsSlice} from './ratingDraftsSlice';
 import {reportDraftSlice} from './reportDraftSlice';
 import {serverApi} from './serverApi';
 import {sessionSlice} from './sessionSlice';
@@ -59,6 +60,7 @@ export function createRootReducer(storage) {
       deviceStatus: deviceStatusSlice.reducer,
       location: locationSlice.reducer,
       preferences: preferencesSlice.reducer,
+      ratingDrafts: ratingDraftsSlice.reducer,
       reportDraft: reportDraftSlice.reducer,
       serverApi: createCacheReducer(storage),
       session: sessionSlice.reducer,

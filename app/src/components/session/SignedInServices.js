@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useOutboxScheduler} from '../../hooks/useOutboxScheduler';
 import {usePermission} from '../../hooks/usePermission';
+import {useReminderPlan} from '../../hooks/useReminderPlan';
 
 function useNotificationPrompt() {
   const {status, request} = usePermission('notifications');
@@ -16,6 +17,7 @@ function useNotificationPrompt() {
 export function SignedInServices() {
   useNotificationPrompt();
   useOutboxScheduler();
+  useReminderPlan();
 
   return null;
 }

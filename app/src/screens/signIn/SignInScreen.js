@@ -15,6 +15,7 @@ import {
   TextField,
 } from '../../components/base';
 import {Logo} from '../../components/brand/Logo';
+import {EmergencyButton} from '../../components/emergency/EmergencyButton';
 import {LanguagePicker} from '../../components/settings/LanguagePicker';
 import {PrivacySummary} from '../../components/signIn/PrivacySummary';
 import {useCodeRequest} from '../../hooks/useCodeRequest';
@@ -137,6 +138,7 @@ export function SignInScreen({navigation}) {
         )}
       </Column>
       <PrivacySummary />
+      <EmergencyButton />
       <Text variant="caption" align="center">
         {t('disclaimer')}
       </Text>
