@@ -8,7 +8,8 @@ import {ErrorState} from './EmptyState';
 import {Card, MutedText} from './Layout';
 import styles from './PagedTable.module.css';
 
-function Pagination({pages}) {
+/** The visible range and the page buttons of a loaded usePagedQuery. */
+export function Pagination({pages}) {
   const {t} = useTranslation();
   const {formatCount, formatNumber} = useFormatters();
   const {items, totalCount, isTotalCountCapped} = pages.query.data;

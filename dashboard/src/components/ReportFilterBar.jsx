@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../hooks/useFormatters';
 import {useZoneOptions} from '../hooks/useZones';
+import {createOptions} from '../utils/createOptions';
 import {dayCountByPeriod} from '../utils/reportFilter';
 import {DateInput} from './fields/DateInput';
 import {MultiSelect} from './fields/MultiSelect';
@@ -37,10 +38,7 @@ function PeriodFilter({filter, period, defaultPeriod, updateFilter}) {
     <>
       <Select
         aria-label={t('filter.period')}
-        options={[...periods].map(value => ({
-          value,
-          label: t(`period.${value}`),
-        }))}
+        options={createOptions(t, 'period', [...periods])}
         value={period}
         onChange={selectPeriod}
       />
@@ -75,14 +73,8 @@ export function ReportFilterBar({reportFilter, fields = allFields, children}) {
   const {filter, updateFilter} = reportFilter;
   const optionsByField = {
     zoneId: useZoneOptions(),
-    status: enums.ReportStatus.map(value => ({
-      value,
-      label: t(`status.${value}`),
-    })),
-    category: enums.ReportCategory.map(value => ({
-      value,
-      label: t(`category.${value}`),
-    })),
+    status: createOptions(t, 'status', enums.ReportStatus),
+    category: createOptions(t, 'category', enums.ReportCategory),
   };
 
   return (

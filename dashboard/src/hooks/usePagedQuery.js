@@ -43,3 +43,8 @@ export function usePagedQuery(operationId, filter = {}, options = {}) {
     },
   };
 }
+
+/** Presents the query of an unpaginated list in the shape of usePagedQuery. */
+export function toSinglePage(query) {
+  return {query, offset: 0, hasPreviousPage: false, hasNextPage: false};
+}

@@ -13,7 +13,11 @@ const referenceDataOptions = {
 
 /** Returns the user's zones without their polygons; none while they load. */
 export function useZones() {
-  const zones = useApiQuery('listZones', {}, referenceDataOptions);
+  const zones = useApiQuery(
+    'listZones',
+    {},
+    {staleTime: referenceDataOptions.staleTime},
+  );
   return zones.data?.items ?? noItems;
 }
 

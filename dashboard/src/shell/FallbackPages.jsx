@@ -5,10 +5,18 @@ import {Navigate} from 'react-router';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {Page} from '../components/Page';
+import {useApiQuery} from '../hooks/useApi';
+import {useSession} from '../hooks/useSession';
 
-/** Opens the first page. */
+/** Opens Complaints, or the set-up checklist while the deployment has no zone. */
 export function StartPage() {
-  return <Navigate to="/complaints" replace />;
+  const {isAdmin} = useSession();
+  const zones = useApiQuery('listZones');
+  if (zones.isPending) {
+    return null;
+  }
+  const needsSetup = isAdmin && zones.data?.items.length === 0;
+  return <Navigate to={needsSetup ? '/setup' : '/complaints'} replace />;
 }
 
 /** Shown for an unknown URL, and for a page that the user's role may not open. */

@@ -41,19 +41,21 @@ export function Navigation() {
   const {t} = useTranslation('shell');
   const {isAdmin} = useSession();
   const countsByPath = useCountsByPath();
+  const isInAdminSection = page =>
+    page.isAdminOnly || (isAdmin && page.isAdminEditable);
   const renderLink = page => (
     <PageLink key={page.path} page={page} count={countsByPath[page.path]} />
   );
 
   return (
     <nav aria-label={t('navigation')} className={styles.navigation}>
-      {pages.filter(page => !page.isAdminOnly).map(renderLink)}
+      {pages.filter(page => !isInAdminSection(page)).map(renderLink)}
       {isAdmin && (
         <>
           <p className={styles.sectionTitle}>
             <span className={styles.label}>{t('sections.administration')}</span>
           </p>
-          {pages.filter(page => page.isAdminOnly).map(renderLink)}
+          {pages.filter(isInAdminSection).map(renderLink)}
         </>
       )}
     </nav>

@@ -5,8 +5,10 @@ import {Row} from '../components/Layout';
 import {Logo} from '../components/Logo';
 import {useSession} from '../hooks/useSession';
 import {AccountMenu} from './AccountMenu';
+import {AlertAlarm} from './AlertAlarm';
 import {NotFoundPage} from './FallbackPages';
 import {Navigation} from './Navigation';
+import {Notifications} from './Notifications';
 import styles from './Shell.module.css';
 
 /** The sidebar and the disclaimer around the current page. */
@@ -23,11 +25,13 @@ export function Shell() {
         </a>
         <Row isSpread className={styles.brand}>
           <Logo nameClassName={styles.label} />
+          <Notifications />
         </Row>
         <Navigation />
         <AccountMenu />
       </header>
       <main id="content" tabIndex={-1} className={styles.main}>
+        <AlertAlarm />
         {isAdminOnly && !isAdmin ? <NotFoundPage /> : <Outlet />}
       </main>
       <footer className={styles.disclaimer}>{t('disclaimer')}</footer>

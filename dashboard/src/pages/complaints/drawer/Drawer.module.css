@@ -26,11 +26,6 @@
   font-weight: 700;
 }
 
-.userText {
-  overflow-wrap: anywhere;
-  white-space: pre-line;
-}
-
 .evidence {
   display: grid;
   grid-template-columns: 1fr 1fr;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
+import {UserText} from '../../../components/UserText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getDisplayStatus} from '../reportState';
 
@@ -42,7 +43,7 @@ export function ReportNotices({report, onOpen}) {
               reason: t(`blockReason.${task.blockReason}`),
             })}
           </strong>
-          <p dir="auto">{task.note}</p>
+          <UserText>{task.note}</UserText>
         </Notice>
       )}
       {report.rejectReason && (

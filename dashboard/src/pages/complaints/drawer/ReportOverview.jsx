@@ -6,6 +6,7 @@ import {Row, Stack} from '../../../components/Layout';
 import {PhotoButton, PhotoStrip} from '../../../components/media/Photo';
 import {VoicePlayer} from '../../../components/media/VoicePlayer';
 import {StatusBadge} from '../../../components/StatusBadge';
+import {UserText} from '../../../components/UserText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getCurrentTask, getDisplayStatus} from '../reportState';
 import {ServiceLevel} from '../ServiceLevel';
@@ -36,11 +37,7 @@ export function ReportOverview({report}) {
           <ServiceLevel report={report} />
         </Row>
       </Stack>
-      {report.description && (
-        <p dir="auto" className={styles.userText}>
-          {report.description}
-        </p>
-      )}
+      <UserText>{report.description}</UserText>
       {report.voiceUrl && (
         <VoicePlayer
           url={report.voiceUrl}

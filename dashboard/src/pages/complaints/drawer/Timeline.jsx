@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MutedText, Stack} from '../../../components/Layout';
 import {Skeleton} from '../../../components/Skeleton';
+import {UserText} from '../../../components/UserText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import styles from './Drawer.module.css';
 
@@ -18,11 +19,7 @@ function TimelineEvent({event}) {
         {[formatDateTime(event.at), byName].filter(Boolean).join(' · ')}
       </MutedText>
       {blockReason && <p>{t(`blockReason.${blockReason}`)}</p>}
-      {note && (
-        <p dir="auto" className={styles.userText}>
-          {note}
-        </p>
-      )}
+      <UserText>{note}</UserText>
     </li>
   );
 }
