@@ -1,13 +1,24 @@
-import {Inbox} from 'lucide-react';
+import {
+  Inbox,
+  LandPlot,
+  ListChecks,
+  MessagesSquare,
+  ScrollText,
+  Siren,
+  Toilet,
+  UserRoundCog,
+} from 'lucide-react';
 
 /**
  * Every page, in the sidebar's order. Its label is `pages.<path>` in the
- * `shell` namespace.
+ * `shell` namespace. Administrators find the `isAdminOnly` and
+ * `isAdminEditable` pages under Administration.
  *
  * @type {Array<{
  *   path: string,
  *   icon: import('react').ElementType,
  *   isAdminOnly?: boolean,
+ *   isAdminEditable?: boolean,
  *   load: () => Promise<import('react').ComponentType>,
  * }>}
  */
@@ -17,5 +28,49 @@ export const pages = [
     icon: Inbox,
     load: async () =>
       (await import('./pages/complaints/ComplaintsPage')).ComplaintsPage,
+  },
+  {
+    path: 'alerts',
+    icon: Siren,
+    load: async () => (await import('./pages/alerts/AlertsPage')).AlertsPage,
+  },
+  {
+    path: 'zones',
+    icon: LandPlot,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/zones/ZonesPage')).ZonesPage,
+  },
+  {
+    path: 'facilities',
+    icon: Toilet,
+    isAdminEditable: true,
+    load: async () =>
+      (await import('./pages/facilities/FacilitiesPage')).FacilitiesPage,
+  },
+  {
+    path: 'users',
+    icon: UserRoundCog,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/users/UsersPage')).UsersPage,
+  },
+  {
+    path: 'comments',
+    icon: MessagesSquare,
+    isAdminOnly: true,
+    load: async () =>
+      (await import('./pages/comments/CommentsPage')).CommentsPage,
+  },
+  {
+    path: 'audit-log',
+    icon: ScrollText,
+    isAdminOnly: true,
+    load: async () =>
+      (await import('./pages/auditLog/AuditLogPage')).AuditLogPage,
+  },
+  {
+    path: 'setup',
+    icon: ListChecks,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/setup/SetupPage')).SetupPage,
   },
 ];
