@@ -1,0 +1,171 @@
+import {readFileSync} from 'node:fs';
+import {getButton, getVisibleText, openTab} from '../support/appFlows';
+import {moveNorth} from '../support/city';
+import {expect, saveScreenshot, test} from '../support/fixtures';
+
+const variants = {
+  en: {display: {language: 'en'}},
+  'hi-320-largest-contrast': {width: 320, display: {language: 'hi', textSize: 'largest', highContrast: true}},
+};
+
+/** Returns the text of `namespace:dotted.key`. */
+function readText(language, key) {
+  const [namespace, path] = key.split(':');
+  const texts = JSON.parse(readFileSync(`app/src/languages/${language}/${namespace}.json`, 'utf8'));
+  return path.split('.').reduce((value, name) => value[name], texts);
+}
+
+for (const [variant, options] of Object.entries(variants)) {
+  const t = key => readText(options.display.language, key);
+
+  /** Opens a phone with shortcuts that take translation keys. */
+  async function openCapturePhone(openPhone, phoneOptions) {
+    const phone = await openPhone({...options, ...phoneOptions});
+    const {page} = phone;
+    return {
+      phone,
+      page,
+      press: key => getButton(page, t(key)).last().click(),
+      choose: key => page.getByRole('radio', {name: t(key)}).click(),
+      openRow: category => getButton(page, new RegExp(`^${t(`common:categories.${category}`)}`)).click(),
+      /** Captures the screen once the text of `key` is in view and no toast covers it. */
+      async capture(name, key) {
+        await getVisibleText(page, t(key)).last().scrollIntoViewIfNeeded();
+        await expect(page.getByRole('status')).toHaveCount(0);
+        await saveScreenshot(page, `app/${variant}/${name}`);
+      },
+    };
+  }
+
+  test.describe(variant, () => {
+    test('New report', async ({city, openPhone}) => {
+      await city.addReport(moveNorth(city.center, 20), await city.addCitizen());
+      const {phone, page, press, choose, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: city.center, locationMode: 'no_fix'});
+
+      await openTab(page, t('common:tabs.report'));
+      await capture('new-report-locating', 'newReport:location.locating');
+      await phone.setLocationMode('fix');
+      await press('newReport:send');
+      await capture('new-report-incomplete', 'newReport:missing.category');
+      await press('media:camera');
+      await choose('common:categories.garbage_pile');
+      await capture('new-report', 'newReport:nearby.meToo');
+      await press('newReport:nearby.meToo');
+      await capture('new-report-me-too', 'newReport:nearby.confirmTitle');
+      await press('common:actions.cancel');
+      await press('media:speakInstead');
+      await expect(page.getByRole('timer')).toHaveText('0:03');
+      await capture('new-report-recording', 'media:recorder.title');
+      await press('common:actions.done');
+      await press('newReport:location.movePin');
+      await page.getByRole('group', {name: t('reports:mapLabel')}).click({position: {x: 60, y: 20}});
+      await capture('pick-location-map', 'newReport:picker.confirm');
+      await press('newReport:picker.confirm');
+      await phone.setOffline();
+      await capture('new-report-voice-offline', 'newReport:location.placedByYou');
+      await press('newReport:send');
+      await capture('report-waiting', 'reports:saved.title');
+    });
+
+    test('New report without permissions', async ({city, openPhone}) => {
+      const permissions = {location: 'denied', camera: 'denied', microphone: 'denied'};
+      const {page, press, capture} = await openCapturePhone(openPhone, {session: city.citizen, permissions});
+
+      await openTab(page, t('common:tabs.report'));
+      await capture('new-report-denied', 'newReport:location.deniedMessage');
+      await press('newReport:location.choose');
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await capture('pick-location-areas', 'newReport:picker.areas');
+    });
+
+    test('A report outside every zone', async ({city, openPhone}) => {
+      const {phone, page, press, choose, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: moveNorth(city.center, 5000)});
+
+      await phone.setOffline();
+      await openTab(page, t('common:tabs.report'));
+      await press('media:gallery');
+      await choose('common:categories.other');
+      await press('newReport:send');
+      await expect(getVisibleText(page, t('reports:saved.title'))).toBeVisible();
+      await phone.setOffline(false);
+      await capture('report-refused', 'reports:refusedMessage');
+      await press('outbox:edit');
+      await capture('new-report-uncovered', 'errors:codes.outside_coverage');
+    });
+
+    test('My reports and Report detail', async ({city, openPhone}) => {
+      const {phone, page, press, openRow, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: city.center});
+      await openTab(page, t('common:tabs.me'));
+      await getButton(page, new RegExp(`^${t('reports:title')}`)).click();
+      await capture('my-reports-empty', 'reports:empty.title');
+
+      const followed = await city.addReport({category: 'dirty_toilet'}, await city.addCitizen());
+      await city.citizen.api.followReport({path: {id: followed.id}, body: city.center});
+      const rejected = await city.addReport({category: 'other'});
+      await city.supervisor.api.rejectReport({path: {id: rejected.id}, body: {reason: 'This is private land.'}});
+      await city.addReport({category: 'water_leak', description: 'The pipe has been leaking since Monday.'});
+      await city.resolveReport(await city.addReport());
+      await capture('my-reports', 'reports:verify.question');
+
+      await openRow('garbage_pile');
+      await capture('report-resolved', 'reports:verify.yes');
+      await press('reports:verify.no');
+      await capture('report-reopen', 'reports:reopen.title');
+      await press('common:actions.cancel');
+      await getButton(page, new RegExp(t('media:after'))).click();
+      await capture('photo-viewer', 'media:after');
+      await press('common:actions.back');
+      await press('common:actions.back');
+      for (const [category, name, key] of [
+        ['water_leak', 'report-submitted', 'reports:withdraw.button'],
+        ['other', 'report-rejected', 'reports:rejected'],
+        ['dirty_toilet', 'report-followed', 'reports:following.title'],
+      ]) {
+        await openRow(category);
+        await capture(name, key);
+        await press('common:actions.back');
+      }
+      await phone.openLink(`saaf://reports/${city.zone.id}`);
+      await capture('report-missing', 'errors:codes.not_found');
+    });
+
+    test('Tasks and Shift', async ({city, openPhone}) => {
+      const {phone, page, press, openRow, capture} = await openCapturePhone(openPhone, {session: city.worker, position: moveNorth(city.center, 240)});
+      await capture('tasks-empty', 'tasks:empty.title');
+      await openTab(page, t('common:tabs.shift'));
+      await capture('shift-empty', 'shifts:history');
+      await press('shifts:start');
+      await capture('shift-open', 'shifts:end');
+
+      const openReport = await city.addReport({category: 'overflowing_bin', ...moveNorth(city.center, 550)});
+      await city.supervisor.api.assignReport({path: {id: openReport.id}, body: {}});
+      await city.assignReport(await city.addReport({category: 'blocked_drain', ...moveNorth(city.center, 720)}));
+      await city.assignReport(await city.addReport({description: 'The skip has not been emptied for three days.'}));
+      await openTab(page, t('common:tabs.tasks'));
+      await openRow('garbage_pile');
+      await press('tasks:steps.start');
+      await expect(page.getByText(/24\d/).last()).toBeInViewport();
+      await capture('task-too-far', 'tasks:steps.start');
+      await press('tasks:block.button');
+      await capture('task-block', 'tasks:block.title');
+      await press('common:actions.close');
+
+      await phone.setOffline();
+      await phone.moveTo(moveNorth(city.center, 30));
+      await press('tasks:steps.start');
+      await capture('task-started', 'tasks:waitingStatuses.started');
+      await press('tasks:steps.takeAfterPhoto');
+      await capture('task-completing', 'tasks:completion.note');
+      await press('tasks:steps.complete');
+      await capture('task-done', 'tasks:ended.done');
+      await press('common:actions.back');
+      await capture('tasks-offline', 'tasks:assigned');
+      await openTab(page, t('common:tabs.shift'));
+      await press('shifts:end');
+      await press('shifts:endDialog.confirm');
+      await capture('shift-waiting', 'outbox:waiting');
+      await getButton(page, /\. 3|। 3/).click();
+      await capture('outbox', 'outbox:sendNow');
+    });
+  });
+}
