@@ -1,4 +1,11 @@
-import {fillReport, getButton, getVisibleText, goBack, openMyReports, openTab} from '../support/appFlows';
+import {
+  fillReport,
+  getButton,
+  getVisibleText,
+  goBack,
+  openMyReports,
+  openTab,
+} from '../support/appFlows';
 import {moveNorth} from '../support/city';
 import {expect, test} from '../support/fixtures';
 
@@ -9,7 +16,10 @@ async function sendReport(page, city) {
 }
 
 test('a voice note alone makes a report', async ({city, openPhone}) => {
-  const {page} = await openPhone({session: city.citizen, position: city.center});
+  const {page} = await openPhone({
+    session: city.citizen,
+    position: city.center,
+  });
   await openTab(page, 'Report');
   await page.getByRole('radio', {name: 'Water leak'}).click();
 
@@ -22,7 +32,10 @@ test('a voice note alone makes a report', async ({city, openPhone}) => {
   expect(actual).toMatchObject({voiceUrl: expect.any(String), photoUrls: []});
 });
 
-test('a draft survives a restart, with the location of its photo', async ({city, openPhone}) => {
+test('a draft survives a restart, with the location of its photo', async ({
+  city,
+  openPhone,
+}) => {
   const phone = await openPhone({session: city.citizen, position: city.center});
   const {page} = phone;
   await fillReport(page, 'Blocked drain');
@@ -32,25 +45,44 @@ test('a draft survives a restart, with the location of its photo', async ({city,
   await phone.restart();
   await openTab(page, 'Report');
 
-  const expected = {category: 'blocked_drain', description: 'नाली जाम है', photoUrls: [expect.any(String)], ...city.center};
+  const expected = {
+    category: 'blocked_drain',
+    description: 'नाली जाम है',
+    photoUrls: [expect.any(String)],
+    ...city.center,
+  };
   expect(await sendReport(page, city)).toMatchObject(expected);
 });
 
 test('the pin stops 200 m from the fix', async ({city, openPhone}) => {
-  const {page} = await openPhone({session: city.citizen, position: city.center});
+  const {page} = await openPhone({
+    session: city.citizen,
+    position: city.center,
+  });
   await fillReport(page);
   await getButton(page, 'Move pin').click();
 
-  await page.getByRole('group', {name: 'Map'}).click({position: {x: 195, y: 10}});
-  await expect(getVisibleText(page, 'The pin stays within 200 m of you.')).toBeVisible();
+  await page
+    .getByRole('group', {name: 'Map'})
+    .click({position: {x: 195, y: 10}});
+  await expect(
+    getVisibleText(page, 'The pin stays within 200 m of you.'),
+  ).toBeVisible();
   await getButton(page, 'Use this location').click();
 
   const actual = await sendReport(page, city);
   expect(actual.lat).toBeCloseTo(moveNorth(city.center, 199.5).lat, 5);
 });
 
-test('with location denied and no map, an area is chosen from a labelled list', async ({city, openPhone}) => {
-  const {page} = await openPhone({session: city.citizen, permissions: {location: 'denied'}, isMapAvailable: false});
+test('with location denied and no map, an area is chosen from a labelled list', async ({
+  city,
+  openPhone,
+}) => {
+  const {page} = await openPhone({
+    session: city.citizen,
+    permissions: {location: 'denied'},
+    isMapAvailable: false,
+  });
   await fillReport(page);
 
   await getButton(page, 'Choose the location').click();
@@ -61,7 +93,10 @@ test('with location denied and no map, an area is chosen from a labelled list', 
   expect(await sendReport(page, city)).toMatchObject(city.center);
 });
 
-test('a report queued offline is one row across a restart and its delivery', async ({city, openPhone}) => {
+test('a report queued offline is one row across a restart and its delivery', async ({
+  city,
+  openPhone,
+}) => {
   const phone = await openPhone({session: city.citizen, position: city.center});
   const {page} = phone;
   await phone.setOffline();
@@ -78,8 +113,14 @@ test('a report queued offline is one row across a restart and its delivery', asy
   await expect(rows).toHaveText([/Submitted/]);
 });
 
-test('a queued report outside every zone shows its reason, and is sent after an edit', async ({city, openPhone}) => {
-  const phone = await openPhone({session: city.citizen, position: moveNorth(city.center, 2260)});
+test('a queued report outside every zone shows its reason, and is sent after an edit', async ({
+  city,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    session: city.citizen,
+    position: moveNorth(city.center, 2260),
+  });
   const {page} = phone;
   await phone.setOffline();
   await fillReport(page);
@@ -88,26 +129,44 @@ test('a queued report outside every zone shows its reason, and is sent after an 
   await phone.setOffline(false);
 
   await getButton(page, /couldn't be sent/).click();
-  await expect(getVisibleText(page, "This location isn't covered yet")).toBeVisible();
+  await expect(
+    getVisibleText(page, "This location isn't covered yet"),
+  ).toBeVisible();
   await getButton(page, 'Edit').click();
   await getButton(page, 'Move pin').click();
-  await page.getByRole('group', {name: 'Map'}).click({position: {x: 195, y: 480}});
+  await page
+    .getByRole('group', {name: 'Map'})
+    .click({position: {x: 195, y: 480}});
   await getButton(page, 'Use this location').click();
 
   const actual = await sendReport(page, city);
-  expect(actual).toMatchObject({zoneId: city.zone.id, photoUrls: [expect.any(String)]});
+  expect(actual).toMatchObject({
+    zoneId: city.zone.id,
+    photoUrls: [expect.any(String)],
+  });
 });
 
-test('"Me too" follows a nearby report without showing its text or photo', async ({city, openPhone}) => {
-  const report = await city.addReport({description: 'Outside my house'}, await city.addCitizen());
-  const {page} = await openPhone({session: city.citizen, position: moveNorth(city.center, 20)});
+test('"Me too" follows a nearby report without showing its text or photo', async ({
+  city,
+  openPhone,
+}) => {
+  const report = await city.addReport(
+    {description: 'Outside my house'},
+    await city.addCitizen(),
+  );
+  const {page} = await openPhone({
+    session: city.citizen,
+    position: moveNorth(city.center, 20),
+  });
   await openTab(page, 'Report');
   await page.getByRole('radio', {name: 'Garbage pile'}).click();
   await expect(getVisibleText(page, /^20 m away/)).toBeVisible();
 
   await getButton(page, 'Me too').click();
 
-  await expect(getVisibleText(page, "You're following this report")).toBeVisible();
+  await expect(
+    getVisibleText(page, "You're following this report"),
+  ).toBeVisible();
   await expect(page.getByText('Outside my house')).toHaveCount(0);
   await expect(getButton(page, /^View photo/)).toHaveCount(0);
   const {items} = await city.citizen.api.listMyReports();

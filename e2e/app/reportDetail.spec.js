@@ -31,7 +31,10 @@ test('"Is it clean now?" confirms a fix', async ({city, openPhone}) => {
   expect((await getReport(city, report)).confirmedAt).toBeDefined();
 });
 
-test('"Is it clean now?" reopens a report with a note', async ({city, openPhone}) => {
+test('"Is it clean now?" reopens a report with a note', async ({
+  city,
+  openPhone,
+}) => {
   const report = await city.addReport();
   await city.resolveReport(report);
   const {page} = await openReport(openPhone, city, report);
@@ -42,15 +45,26 @@ test('"Is it clean now?" reopens a report with a note', async ({city, openPhone}
 
   await expect(getVisibleText(page, 'Reopened')).toBeVisible();
   const actual = await getReport(city, report);
-  expect(actual.timeline.at(-1)).toMatchObject({to: 'submitted', note: 'Half is left'});
+  expect(actual.timeline.at(-1)).toMatchObject({
+    to: 'submitted',
+    note: 'Half is left',
+  });
 });
 
-test('a merged report follows the outcome of the one that remains', async ({city, openPhone}) => {
+test('a merged report follows the outcome of the one that remains', async ({
+  city,
+  openPhone,
+}) => {
   const remainingReport = await city.addReport({}, await city.addCitizen());
   const report = await city.addReport();
-  await city.supervisor.api.mergeReports({path: {id: remainingReport.id}, body: {duplicateIds: [report.id]}});
+  await city.supervisor.api.mergeReports({
+    path: {id: remainingReport.id},
+    body: {duplicateIds: [report.id]},
+  });
   const {page} = await openReport(openPhone, city, report);
-  await expect(getVisibleText(page, 'Joined with another report')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Joined with another report'),
+  ).toBeVisible();
 
   await city.resolveReport(remainingReport);
 
@@ -59,7 +73,10 @@ test('a merged report follows the outcome of the one that remains', async ({city
 
 test('a follower stops following a report', async ({city, openPhone}) => {
   const report = await city.addReport({}, await city.addCitizen());
-  await city.citizen.api.followReport({path: {id: report.id}, body: city.center});
+  await city.citizen.api.followReport({
+    path: {id: report.id},
+    body: city.center,
+  });
   const {page} = await openPhone({session: city.citizen});
   await openMyReports(page);
   await getButton(page, /^Garbage pile/).click();
@@ -67,7 +84,9 @@ test('a follower stops following a report', async ({city, openPhone}) => {
   await getButton(page, 'Stop following').click();
   await getButton(page, 'Yes, stop').click();
 
-  await expect(page.getByRole('heading', {name: 'No reports yet'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'No reports yet'}),
+  ).toBeVisible();
 });
 
 test('My reports filters by status', async ({city, openPhone}) => {
@@ -78,10 +97,15 @@ test('My reports filters by status', async ({city, openPhone}) => {
 
   await page.getByRole('radio', {name: 'Resolved'}).click();
 
-  await expect(getButton(page, /^(Water leak|Garbage pile)/)).toHaveText([/^Water leak/]);
+  await expect(getButton(page, /^(Water leak|Garbage pile)/)).toHaveText([
+    /^Water leak/,
+  ]);
 });
 
-test('a listed report opens offline after a restart', async ({city, openPhone}) => {
+test('a listed report opens offline after a restart', async ({
+  city,
+  openPhone,
+}) => {
   const report = await city.addReport();
   const phone = await openPhone({session: city.citizen});
   const {page} = phone;
@@ -91,15 +115,29 @@ test('a listed report opens offline after a restart', async ({city, openPhone}) 
 
   await getButton(page, /^Garbage pile/).click();
 
-  await expect(page.getByRole('heading', {name: `Report ${report.reference}`})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: `Report ${report.reference}`}),
+  ).toBeVisible();
 });
 
-test('the viewer pages through the photos of a report', async ({city, openPhone}) => {
-  const photoUrls = [await city.uploadPhoto(city.citizen), await city.uploadPhoto(city.citizen)];
-  const {page} = await openReport(openPhone, city, await city.addReport({photoUrls}));
+test('the viewer pages through the photos of a report', async ({
+  city,
+  openPhone,
+}) => {
+  const photoUrls = [
+    await city.uploadPhoto(city.citizen),
+    await city.uploadPhoto(city.citizen),
+  ];
+  const {page} = await openReport(
+    openPhone,
+    city,
+    await city.addReport({photoUrls}),
+  );
   await getButton(page, 'View photo 1').click();
 
   await getButton(page, 'Next photo').click();
 
-  await expect(page.getByRole('img', {name: 'Photo', exact: true}).locator('img')).toHaveAttribute('src', photoUrls[1]);
+  await expect(
+    page.getByRole('img', {name: 'Photo', exact: true}).locator('img'),
+  ).toHaveAttribute('src', photoUrls[1]);
 });

@@ -1,4 +1,12 @@
-import {endShift, finishTask, getButton, getVisibleText, goBack, openTab, openTask} from '../support/appFlows';
+import {
+  endShift,
+  finishTask,
+  getButton,
+  getVisibleText,
+  goBack,
+  openTab,
+  openTask,
+} from '../support/appFlows';
 import {moveNorth} from '../support/city';
 import {expect, test} from '../support/fixtures';
 
@@ -13,13 +21,19 @@ async function listHistory(city, {id}) {
   return timeline.map(event => event.action);
 }
 
-test("a worker's full day with no signal arrives once and in order", async ({city, openPhone}) => {
+test("a worker's full day with no signal arrives once and in order", async ({
+  city,
+  openPhone,
+}) => {
   const leakPosition = moveNorth(city.center, 900);
   const pile = await city.addReport();
   const drain = await city.addReport({category: 'blocked_drain'});
   await city.assignReport(pile);
   await city.assignReport(drain);
-  const leak = await addOpenTask(city, {category: 'water_leak', ...leakPosition});
+  const leak = await addOpenTask(city, {
+    category: 'water_leak',
+    ...leakPosition,
+  });
   const phone = await openPhone({session: city.worker, position: city.center});
   const {page} = phone;
   await expect(getButton(page, /^Water leak/)).toBeVisible();
@@ -45,30 +59,62 @@ test("a worker's full day with no signal arrives once and in order", async ({cit
   await goBack(page);
   await openTab(page, 'Shift');
   await endShift(page);
-  await expect(getButton(page, 'No internet. 8 updates are waiting to send.')).toBeVisible();
+  await expect(
+    getButton(page, 'No internet. 8 updates are waiting to send.'),
+  ).toBeVisible();
 
   await phone.moveTo(moveNorth(city.center, 5000));
   await phone.restart();
   await phone.setOffline(false);
 
-  await expect(page.getByRole('heading', {name: 'No tasks right now'})).toBeVisible();
-  await expect.poll(async () => (await city.worker.api.listMyShifts()).items).toMatchObject([{endLat: leakPosition.lat, completedTaskCount: 2}]);
-  expect(await listHistory(city, pile)).toEqual(['submit', 'assign', 'start', 'complete']);
+  await expect(
+    page.getByRole('heading', {name: 'No tasks right now'}),
+  ).toBeVisible();
+  await expect
+    .poll(async () => (await city.worker.api.listMyShifts()).items)
+    .toMatchObject([{endLat: leakPosition.lat, completedTaskCount: 2}]);
+  expect(await listHistory(city, pile)).toEqual([
+    'submit',
+    'assign',
+    'start',
+    'complete',
+  ]);
   expect(await listHistory(city, drain)).toEqual(['submit', 'assign', 'block']);
-  expect(await listHistory(city, leak)).toEqual(['submit', 'assign', 'start', 'complete']);
+  expect(await listHistory(city, leak)).toEqual([
+    'submit',
+    'assign',
+    'start',
+    'complete',
+  ]);
 });
 
-test('assigned tasks are pinned above open ones, and each group is nearest first', async ({city, openPhone}) => {
-  await addOpenTask(city, {category: 'water_leak', ...moveNorth(city.center, 600)});
-  await addOpenTask(city, {category: 'dirty_toilet', ...moveNorth(city.center, 300)});
+test('assigned tasks are pinned above open ones, and each group is nearest first', async ({
+  city,
+  openPhone,
+}) => {
+  await addOpenTask(city, {
+    category: 'water_leak',
+    ...moveNorth(city.center, 600),
+  });
+  await addOpenTask(city, {
+    category: 'dirty_toilet',
+    ...moveNorth(city.center, 300),
+  });
   await city.assignReport(await city.addReport(moveNorth(city.center, 1500)));
 
   const {page} = await openPhone({session: city.worker, position: city.center});
 
-  await expect(getButton(page, /Due in/)).toHaveText([/^Garbage pile1.5 km/, /^Dirty toilet300 m/, /^Water leak600 m/]);
+  await expect(getButton(page, /Due in/)).toHaveText([
+    /^Garbage pile1.5 km/,
+    /^Dirty toilet300 m/,
+    /^Water leak600 m/,
+  ]);
 });
 
-test('an offline accept that another worker won shows its reason, and can be discarded', async ({city, openPhone}) => {
+test('an offline accept that another worker won shows its reason, and can be discarded', async ({
+  city,
+  openPhone,
+}) => {
   await addOpenTask(city);
   const otherWorker = await city.addStaff('worker', 'Ravi Kumar');
   const phone = await openPhone({session: city.worker, position: city.center});
@@ -82,19 +128,28 @@ test('an offline accept that another worker won shows its reason, and can be dis
 
   await phone.setOffline(false);
   await getButton(page, /couldn't be sent/).click();
-  await expect(getVisibleText(page, 'Another worker has taken this task.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Another worker has taken this task.'),
+  ).toBeVisible();
   await getButton(page, 'Discard').click();
   await getButton(page, 'Yes, discard').click();
 
-  await expect(page.getByRole('heading', {name: 'Everything is sent'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Everything is sent'}),
+  ).toBeVisible();
 });
 
-test('Directions hands the task position to the map app', async ({city, openPhone}) => {
+test('Directions hands the task position to the map app', async ({
+  city,
+  openPhone,
+}) => {
   await city.assignReport(await city.addReport());
   const phone = await openPhone({session: city.worker, position: city.center});
   await openTask(phone.page, 'Garbage pile');
 
   await getButton(phone.page, 'Directions').click();
 
-  expect(await phone.getOpenedLinks()).toEqual([`geo:${city.center.lat},${city.center.lon}`]);
+  expect(await phone.getOpenedLinks()).toEqual([
+    `geo:${city.center.lat},${city.center.lon}`,
+  ]);
 });

@@ -5,13 +5,18 @@ import {expect, saveScreenshot, test} from '../support/fixtures';
 
 const variants = {
   en: {display: {language: 'en'}},
-  'hi-320-largest-contrast': {width: 320, display: {language: 'hi', textSize: 'largest', highContrast: true}},
+  'hi-320-largest-contrast': {
+    width: 320,
+    display: {language: 'hi', textSize: 'largest', highContrast: true},
+  },
 };
 
 /** Returns the text of `namespace:dotted.key`. */
 function readText(language, key) {
   const [namespace, path] = key.split(':');
-  const texts = JSON.parse(readFileSync(`app/src/languages/${language}/${namespace}.json`, 'utf8'));
+  const texts = JSON.parse(
+    readFileSync(`app/src/languages/${language}/${namespace}.json`, 'utf8'),
+  );
   return path.split('.').reduce((value, name) => value[name], texts);
 }
 
@@ -27,7 +32,11 @@ for (const [variant, options] of Object.entries(variants)) {
       page,
       press: key => getButton(page, t(key)).last().click(),
       choose: key => page.getByRole('radio', {name: t(key)}).click(),
-      openRow: category => getButton(page, new RegExp(`^${t(`common:categories.${category}`)}`)).click(),
+      openRow: category =>
+        getButton(
+          page,
+          new RegExp(`^${t(`common:categories.${category}`)}`),
+        ).click(),
       /** Captures the screen once the text of `key` is in view and no toast covers it. */
       async capture(name, key) {
         await getVisibleText(page, t(key)).last().scrollIntoViewIfNeeded();
@@ -40,7 +49,10 @@ for (const [variant, options] of Object.entries(variants)) {
   test.describe(variant, () => {
     test('New report', async ({city, openPhone}) => {
       await city.addReport(moveNorth(city.center, 20), await city.addCitizen());
-      const {phone, page, press, choose, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: city.center, locationMode: 'no_fix'});
+      const {phone, page, press, choose, capture} = await openCapturePhone(
+        openPhone,
+        {session: city.citizen, position: city.center, locationMode: 'no_fix'},
+      );
 
       await openTab(page, t('common:tabs.report'));
       await capture('new-report-locating', 'newReport:location.locating');
@@ -58,18 +70,30 @@ for (const [variant, options] of Object.entries(variants)) {
       await capture('new-report-recording', 'media:recorder.title');
       await press('common:actions.done');
       await press('newReport:location.movePin');
-      await page.getByRole('group', {name: t('reports:mapLabel')}).click({position: {x: 60, y: 20}});
+      await page
+        .getByRole('group', {name: t('reports:mapLabel')})
+        .click({position: {x: 60, y: 20}});
       await capture('pick-location-map', 'newReport:picker.confirm');
       await press('newReport:picker.confirm');
       await phone.setOffline();
-      await capture('new-report-voice-offline', 'newReport:location.placedByYou');
+      await capture(
+        'new-report-voice-offline',
+        'newReport:location.placedByYou',
+      );
       await press('newReport:send');
       await capture('report-waiting', 'reports:saved.title');
     });
 
     test('New report without permissions', async ({city, openPhone}) => {
-      const permissions = {location: 'denied', camera: 'denied', microphone: 'denied'};
-      const {page, press, capture} = await openCapturePhone(openPhone, {session: city.citizen, permissions});
+      const permissions = {
+        location: 'denied',
+        camera: 'denied',
+        microphone: 'denied',
+      };
+      const {page, press, capture} = await openCapturePhone(openPhone, {
+        session: city.citizen,
+        permissions,
+      });
 
       await openTab(page, t('common:tabs.report'));
       await capture('new-report-denied', 'newReport:location.deniedMessage');
@@ -79,14 +103,19 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('A report outside every zone', async ({city, openPhone}) => {
-      const {phone, page, press, choose, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: moveNorth(city.center, 5000)});
+      const {phone, page, press, choose, capture} = await openCapturePhone(
+        openPhone,
+        {session: city.citizen, position: moveNorth(city.center, 5000)},
+      );
 
       await phone.setOffline();
       await openTab(page, t('common:tabs.report'));
       await press('media:gallery');
       await choose('common:categories.other');
       await press('newReport:send');
-      await expect(getVisibleText(page, t('reports:saved.title'))).toBeVisible();
+      await expect(
+        getVisibleText(page, t('reports:saved.title')),
+      ).toBeVisible();
       await phone.setOffline(false);
       await capture('report-refused', 'reports:refusedMessage');
       await press('outbox:edit');
@@ -94,16 +123,31 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('My reports and Report detail', async ({city, openPhone}) => {
-      const {phone, page, press, openRow, capture} = await openCapturePhone(openPhone, {session: city.citizen, position: city.center});
+      const {phone, page, press, openRow, capture} = await openCapturePhone(
+        openPhone,
+        {session: city.citizen, position: city.center},
+      );
       await openTab(page, t('common:tabs.me'));
       await getButton(page, new RegExp(`^${t('reports:title')}`)).click();
       await capture('my-reports-empty', 'reports:empty.title');
 
-      const followed = await city.addReport({category: 'dirty_toilet'}, await city.addCitizen());
-      await city.citizen.api.followReport({path: {id: followed.id}, body: city.center});
+      const followed = await city.addReport(
+        {category: 'dirty_toilet'},
+        await city.addCitizen(),
+      );
+      await city.citizen.api.followReport({
+        path: {id: followed.id},
+        body: city.center,
+      });
       const rejected = await city.addReport({category: 'other'});
-      await city.supervisor.api.rejectReport({path: {id: rejected.id}, body: {reason: 'This is private land.'}});
-      await city.addReport({category: 'water_leak', description: 'The pipe has been leaking since Monday.'});
+      await city.supervisor.api.rejectReport({
+        path: {id: rejected.id},
+        body: {reason: 'This is private land.'},
+      });
+      await city.addReport({
+        category: 'water_leak',
+        description: 'The pipe has been leaking since Monday.',
+      });
       await city.resolveReport(await city.addReport());
       await capture('my-reports', 'reports:verify.question');
 
@@ -130,17 +174,35 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('Tasks and Shift', async ({city, openPhone}) => {
-      const {phone, page, press, openRow, capture} = await openCapturePhone(openPhone, {session: city.worker, position: moveNorth(city.center, 240)});
+      const {phone, page, press, openRow, capture} = await openCapturePhone(
+        openPhone,
+        {session: city.worker, position: moveNorth(city.center, 240)},
+      );
       await capture('tasks-empty', 'tasks:empty.title');
       await openTab(page, t('common:tabs.shift'));
       await capture('shift-empty', 'shifts:history');
       await press('shifts:start');
       await capture('shift-open', 'shifts:end');
 
-      const openReport = await city.addReport({category: 'overflowing_bin', ...moveNorth(city.center, 550)});
-      await city.supervisor.api.assignReport({path: {id: openReport.id}, body: {}});
-      await city.assignReport(await city.addReport({category: 'blocked_drain', ...moveNorth(city.center, 720)}));
-      await city.assignReport(await city.addReport({description: 'The skip has not been emptied for three days.'}));
+      const openReport = await city.addReport({
+        category: 'overflowing_bin',
+        ...moveNorth(city.center, 550),
+      });
+      await city.supervisor.api.assignReport({
+        path: {id: openReport.id},
+        body: {},
+      });
+      await city.assignReport(
+        await city.addReport({
+          category: 'blocked_drain',
+          ...moveNorth(city.center, 720),
+        }),
+      );
+      await city.assignReport(
+        await city.addReport({
+          description: 'The skip has not been emptied for three days.',
+        }),
+      );
       await openTab(page, t('common:tabs.tasks'));
       await openRow('garbage_pile');
       await press('tasks:steps.start');

@@ -1,13 +1,16 @@
 import {expect} from '@playwright/test';
 
 /** Returns the button named exactly `name`, or matching it if it is a RegExp. */
-export const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+export const getButton = (page, name) =>
+  page.getByRole('button', {name, exact: true});
 
 /** Returns `text` on the visible screen. The screens below it stay in the document. */
-export const getVisibleText = (page, text) => page.getByText(text, {exact: true}).filter({visible: true});
+export const getVisibleText = (page, text) =>
+  page.getByText(text, {exact: true}).filter({visible: true});
 
 /** Opens the bottom tab `name`. */
-export const openTab = (page, name) => page.getByRole('tab', {name, exact: true}).click();
+export const openTab = (page, name) =>
+  page.getByRole('tab', {name, exact: true}).click();
 
 /** Leaves a screen that covers the tabs. */
 export const goBack = page => getButton(page, 'Back').click();
@@ -28,7 +31,8 @@ export async function fillReport(page, category = 'Garbage pile') {
 }
 
 /** Opens the task of `category` from the task list. */
-export const openTask = (page, category) => getButton(page, new RegExp(`^${category}`)).click();
+export const openTask = (page, category) =>
+  getButton(page, new RegExp(`^${category}`)).click();
 
 /** Starts and completes the open Task detail, with a photo for each. */
 export async function finishTask(page, note = '') {
@@ -36,7 +40,9 @@ export async function finishTask(page, note = '') {
   await getButton(page, 'Take the after photo').click();
   await page.getByLabel('Note (optional)').fill(note);
   await getButton(page, 'Complete task').click();
-  await expect(getVisibleText(page, 'Good work! This task is finished.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Good work! This task is finished.'),
+  ).toBeVisible();
 }
 
 /** Ends the shift on the open Shift tab. */
