@@ -87,7 +87,7 @@ test('with location denied and no map, an area is chosen from a labelled list', 
 
   await getButton(page, 'Choose the location').click();
   await page.getByRole('textbox').fill(city.area.name);
-  await page.getByRole('radio', {name: city.area.name}).click();
+  await page.getByRole('button', {name: city.area.name}).click();
   await getButton(page, 'Use this location').click();
 
   expect(await sendReport(page, city)).toMatchObject(city.center);

@@ -17,6 +17,7 @@ import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {OutboxScreen} from '../screens/outbox/OutboxScreen';
 import {MyReportsScreen} from '../screens/reports/MyReportsScreen';
 import {NewReportScreen} from '../screens/reports/NewReportScreen';
+import {PickLocationScreen} from '../screens/reports/PickLocationScreen';
 import {ReportDetailScreen} from '../screens/reports/ReportDetailScreen';
 import {ScheduleScreen} from '../screens/schedule/ScheduleScreen';
 import {ShiftScreen} from '../screens/shifts/ShiftScreen';
@@ -90,6 +91,7 @@ export const workerTabs = [
 export const detailScreens = {
   MyReports: MyReportsScreen,
   ReportDetail: ReportDetailScreen,
+  PickLocation: PickLocationScreen,
   TaskDetail: TaskDetailScreen,
   PhotoViewer: PhotoViewerScreen,
   Outbox: OutboxScreen,

@@ -103,8 +103,8 @@ export function PickLocationScreen({navigation}) {
     setChoice({pin, isLimited: pin !== point});
   }
 
-  function selectArea({lat, lon, name}) {
-    setChoice({pin: {lat, lon}, areaName: name});
+  function selectArea({id, lat, lon, name}) {
+    setChoice({pin: {lat, lon}, areaId: id, areaName: name});
     setCenter({lat, lon});
     setIsMapShown(map.isAvailable);
   }
@@ -172,7 +172,7 @@ export function PickLocationScreen({navigation}) {
           />
         </>
       ) : (
-        <AreaList onSelect={selectArea} />
+        <AreaList selectedAreaId={choice.areaId} onSelect={selectArea} />
       )}
     </Screen>
   );
