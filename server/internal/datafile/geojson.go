@@ -11,7 +11,6 @@ import (
 	"strconv"
 
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geojson"
 )
 
 // geoJSONObject is a FeatureCollection or a Feature. The geometry stays raw, so
@@ -46,7 +45,7 @@ func readGeoJSON(content []byte) (*Table, error) {
 			return nil, &MalformedError{Format: "GeoJSON", Line: findErrorLine(text, err), Cause: err}
 		}
 		for _, feature := range features {
-			if err := collector.addFeature(feature.listProperties(), feature.parseGeometry()); err != nil {
+			if err := collector.addFeature(feature.listProperties(), parseGeoJSONGeometry(feature.Geometry)); err != nil {
 				return nil, err
 			}
 		}
@@ -82,12 +81,45 @@ func (o geoJSONObject) listProperties() []property {
 	return properties
 }
 
-func (o geoJSONObject) parseGeometry() orb.Geometry {
-	geometry, err := geojson.UnmarshalGeometry(o.Geometry)
-	if err != nil || slices.Contains(geometry.Geometries, nil) {
+// parseGeoJSONGeometry returns nil for an unreadable geometry, and an empty collection for a line.
+func parseGeoJSONGeometry(document json.RawMessage) orb.Geometry {
+	var geometry struct {
+		Type        string            `json:"type"`
+		Coordinates json.RawMessage   `json:"coordinates"`
+		Geometries  []json.RawMessage `json:"geometries"`
+	}
+	if json.Unmarshal(document, &geometry) != nil {
 		return nil
 	}
-	return geometry.Geometry()
+	switch geometry.Type {
+	case "":
+		return nil
+	case "Point":
+		return decodeCoordinates[orb.Point](geometry.Coordinates)
+	case "MultiPoint":
+		return decodeCoordinates[orb.MultiPoint](geometry.Coordinates)
+	case "Polygon":
+		return decodeCoordinates[orb.Polygon](geometry.Coordinates)
+	case "MultiPolygon":
+		return decodeCoordinates[orb.MultiPolygon](geometry.Coordinates)
+	}
+	members := orb.Collection{}
+	for _, memberDocument := range geometry.Geometries {
+		member := parseGeoJSONGeometry(memberDocument)
+		if member == nil {
+			return nil
+		}
+		members = append(members, member)
+	}
+	return members
+}
+
+func decodeCoordinates[T orb.Geometry](coordinates json.RawMessage) orb.Geometry {
+	var geometry T
+	if json.Unmarshal(coordinates, &geometry) != nil {
+		return nil
+	}
+	return geometry
 }
 
 func findErrorLine(text []byte, err error) int {

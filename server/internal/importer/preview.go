@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geojson"
 	"github.com/paulmach/orb/simplify"
 
 	"saaf.app/server/api"
@@ -76,9 +75,17 @@ func listIssues(records []*record) ([]api.ImportIssue, []api.ImportIssueCount) {
 func (r *record) buildPreviewRow() api.ImportRow {
 	row := api.ImportRow{Row: r.rowNumber, Outcome: r.getOutcome(), Values: r.copyValues()}
 	if r.geometry != nil {
-		row.Geometry = geojson.NewGeometry(simplify.DouglasPeucker(previewToleranceDegrees).Simplify(orb.Clone(r.geometry)))
+		row.Geometry = map[string]any{"type": r.geometry.GeoJSONType(), "coordinates": simplifyGeometry(r.geometry)}
 	}
 	return row
+}
+
+// simplifyGeometry keeps a polygon that is too small to survive the tolerance as it is.
+func simplifyGeometry(geometry orb.Geometry) orb.Geometry {
+	if simplified := simplify.DouglasPeucker(previewToleranceDegrees).Simplify(orb.Clone(geometry)); simplified != nil {
+		return simplified
+	}
+	return geometry
 }
 
 func (r *record) copyValues() map[string]string {
