@@ -1,6 +1,7 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
+const defaultConfig = getDefaultConfig(__dirname);
 const repositoryRoot = path.resolve(__dirname, '..');
 
 /** Other tools create and delete files here while Metro is watching. */
@@ -13,8 +14,13 @@ function createDirectoryPattern(name) {
 
 // Metro serves from the repository root, which holds the hoisted packages, the
 // workspace packages and the entry point of debug builds.
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+module.exports = mergeConfig(defaultConfig, {
   watchFolders: [repositoryRoot],
-  resolver: {blockList: outputDirectories.map(createDirectoryPattern)},
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...outputDirectories.map(createDirectoryPattern),
+    ],
+  },
   server: {unstable_serverRoot: repositoryRoot},
 });

@@ -1,4 +1,5 @@
 // The control panel that `npm run dev` shows beside the phone.
+import {readFile} from 'node:fs/promises';
 import {expect, test as base} from '../support/fixtures';
 
 const test = base.extend({
@@ -57,4 +58,14 @@ test('a sign-in code appears in the panel', async ({preview, server}) => {
 
   const expected = await server.readCode(destination);
   await expect(preview.page.getByText(expected)).toBeVisible();
+});
+
+test("the server accepts the fake recorder's voice note", async ({city}) => {
+  const audio = await readFile('dev/preview/phone/voice_note.m4a');
+  const body = new FormData();
+  body.append('file', new Blob([audio]), 'voice_note.m4a');
+
+  const actual = await city.citizen.api.uploadMedia({body});
+
+  expect(actual.url).toContain('/media/');
 });
