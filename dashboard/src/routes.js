@@ -1,12 +1,16 @@
 import {
+  ChartColumn,
+  FileDown,
   Inbox,
   LandPlot,
   ListChecks,
+  MapIcon,
   MessagesSquare,
   ScrollText,
   Siren,
   Toilet,
   UserRoundCog,
+  UsersRound,
 } from 'lucide-react';
 
 /**
@@ -33,6 +37,30 @@ export const pages = [
     path: 'alerts',
     icon: Siren,
     load: async () => (await import('./pages/alerts/AlertsPage')).AlertsPage,
+  },
+  {
+    path: 'heatmap',
+    icon: MapIcon,
+    load: async () =>
+      (await import('./pages/analytics/heatmap/HeatmapPage')).HeatmapPage,
+  },
+  {
+    path: 'metrics',
+    icon: ChartColumn,
+    load: async () =>
+      (await import('./pages/analytics/metrics/MetricsPage')).MetricsPage,
+  },
+  {
+    path: 'reports',
+    icon: FileDown,
+    load: async () =>
+      (await import('./pages/analytics/reports/ReportsPage')).ReportsPage,
+  },
+  {
+    path: 'workers',
+    icon: UsersRound,
+    load: async () =>
+      (await import('./pages/analytics/workers/WorkersPage')).WorkersPage,
   },
   {
     path: 'zones',
