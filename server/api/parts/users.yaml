@@ -46,6 +46,20 @@ paths:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Problem'}
   /users/{id}:
+    get:
+      operationId: getUser
+      summary: Get one account
+      tags: [users]
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
     put:
       operationId: updateUser
       summary: Change an account's name, role, zones or suspension

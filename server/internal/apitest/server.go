@@ -5,6 +5,7 @@ package apitest
 
 import (
 	"context"
+	"log/slog"
 	"net/http/httptest"
 	"slices"
 	"testing"
@@ -45,6 +46,7 @@ type Option func(*config.Config, *app.Dependencies)
 // NewServer starts a server that stops when the test ends.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	httpServer := httptest.NewUnstartedServer(nil)
 	server := &Server{
 		URL:   "http://" + httpServer.Listener.Addr().String(),

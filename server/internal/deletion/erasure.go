@@ -25,8 +25,12 @@ var userErasureStatements = []string{
 
 	// The files of a report, and the photos of its tasks, go when that report is erased.
 	`UPDATE media SET expires_at = @now
-	WHERE uploader_id = @userID AND NOT is_evidence AND NOT EXISTS (
-		SELECT FROM reports WHERE author_id = @userID AND (media.id = ANY (photo_ids) OR media.id = voice_id)
+	WHERE uploader_id = @userID AND NOT is_evidence AND id NOT IN (
+		SELECT unnest(array_remove(photo_ids || voice_id, NULL)) FROM reports WHERE author_id = @userID
+		UNION ALL
+		SELECT unnest(late_photo_ids) FROM tasks WHERE worker_id = @userID
+		UNION ALL
+		SELECT unnest(late_photo_ids) FROM tasks WHERE id IN (SELECT task_id FROM task_releases WHERE worker_id = @userID)
 	)`,
 
 	`UPDATE reports SET description = '', client_id = NULL WHERE author_id = @userID`,

@@ -42,3 +42,9 @@ func (h *Handler) UpdateUser(
 	user, err := h.Accounts.UpdateUser(ctx, auth.GetCaller(ctx).ID, request.ID, *request.Body)
 	return api.UpdateUser200JSONResponse(user), err
 }
+
+// GetUser implements GET /users/{id}.
+func (h *Handler) GetUser(ctx context.Context, request api.GetUserRequestObject) (api.GetUserResponseObject, error) {
+	user, err := h.Accounts.GetUser(ctx, request.ID)
+	return api.GetUser200JSONResponse(user), err
+}
