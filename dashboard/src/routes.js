@@ -1,8 +1,12 @@
 import {
+  BookMarked,
+  CalendarDays,
   ChartColumn,
   FileDown,
   Inbox,
+  KeyRound,
   LandPlot,
+  LifeBuoy,
   ListChecks,
   MapIcon,
   MessagesSquare,
@@ -76,6 +80,26 @@ export const pages = [
       (await import('./pages/facilities/FacilitiesPage')).FacilitiesPage,
   },
   {
+    path: 'schedules',
+    icon: CalendarDays,
+    isAdminOnly: true,
+    load: async () =>
+      (await import('./pages/schedules/SchedulesPage')).SchedulesPage,
+  },
+  {
+    path: 'help-centers',
+    icon: LifeBuoy,
+    isAdminOnly: true,
+    load: async () =>
+      (await import('./pages/helpCenters/HelpCentersPage')).HelpCentersPage,
+  },
+  {
+    path: 'sources',
+    icon: BookMarked,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/sources/SourcesPage')).SourcesPage,
+  },
+  {
     path: 'users',
     icon: UserRoundCog,
     isAdminOnly: true,
@@ -87,6 +111,12 @@ export const pages = [
     isAdminOnly: true,
     load: async () =>
       (await import('./pages/comments/CommentsPage')).CommentsPage,
+  },
+  {
+    path: 'api-keys',
+    icon: KeyRound,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/apiKeys/ApiKeysPage')).ApiKeysPage,
   },
   {
     path: 'audit-log',

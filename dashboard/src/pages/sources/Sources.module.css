@@ -1,0 +1,3 @@
+.link {
+  overflow-wrap: anywhere;
+}
