@@ -1,0 +1,71 @@
+import {expect, test} from '../support/fixtures';
+
+async function openWithSource({city, openDashboard}, reference) {
+  const source = await city.admin.api.createCitation({
+    body: {
+      title: `${city.zone.name} survey`,
+      issuer: 'City Corporation',
+      publishedOn: '2025-04-01',
+      reference,
+    },
+  });
+  const dashboard = await openDashboard('/sources', {token: city.admin.token});
+  return {source, dashboard, row: dashboard.getRow(source.title)};
+}
+
+test('adds a source', async ({city, openDashboard}) => {
+  const dashboard = await openDashboard('/sources', {token: city.admin.token});
+  const {page, dialog} = dashboard;
+
+  await page.getByRole('button', {name: 'Add source'}).click();
+  await dialog.getByLabel('Title').fill('Collection route chart');
+  await dialog.getByLabel('Issuing body').fill('Health Department');
+  await dialog.getByLabel('Published on').fill('2025-04-01');
+  await dialog.getByRole('button', {name: 'Save'}).click();
+
+  await expect(dashboard.getRow('Collection route chart')).toContainText(
+    '1 Apr 2025',
+  );
+});
+
+test('links a reference that is a web address', async ({
+  city,
+  openDashboard,
+}) => {
+  const reference = 'https://example.org/survey.pdf';
+
+  const {row} = await openWithSource({city, openDashboard}, reference);
+
+  await expect(row.getByRole('link')).toHaveAttribute('href', reference);
+});
+
+test('shows any other reference as text', async ({city, openDashboard}) => {
+  const {row} = await openWithSource({city, openDashboard}, 'order:12/2025');
+
+  await expect(row).toContainText('order:12/2025');
+  await expect(row.getByRole('link')).toHaveCount(0);
+});
+
+test('names what still cites a source that can’t be deleted', async ({
+  city,
+  openDashboard,
+}) => {
+  const {source, dashboard, row} = await openWithSource({city, openDashboard});
+  await city.addFacility({sourceId: source.id});
+
+  await row.getByRole('button', {name: /^Delete/}).click();
+  await dashboard.dialog.getByRole('button', {name: 'Delete'}).click();
+
+  await expect(dashboard.dialog.getByRole('alert')).toContainText('1 facility');
+});
+
+test('has no axe violations', async ({city, openDashboard}) => {
+  const {dashboard, row} = await openWithSource(
+    {city, openDashboard},
+    'https://example.org/',
+  );
+  await dashboard.expectNoAxeViolations();
+
+  await row.getByRole('button', {name: /^Edit/}).click();
+  await dashboard.expectNoAxeViolations();
+});

@@ -1,0 +1,57 @@
+package facility_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"saaf.app/server/api"
+	"saaf.app/server/internal/apitest"
+)
+
+func (c city) getCleaningReportID() *uuid.UUID {
+	return apitest.Decode[api.FacilityTable](c.admin.Get("/facilities/table")).Items[0].CleaningReportID
+}
+
+func TestSupervisorIsToldOnceWhenRatingsTurnFacilityDirty(t *testing.T) {
+	city := newCity(t)
+	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
+	city.rate(4, 1)
+	require.Empty(t, supervisor.ListNotificationKinds())
+
+	city.rate(1, 1)
+
+	assert.Equal(t, []api.NotificationKind{api.NotificationKindFacilityDirty}, supervisor.ListNotificationKinds())
+}
+
+func TestConcurrentLowRatingsTellSupervisorOnce(t *testing.T) {
+	city := newCity(t)
+	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
+
+	apitest.SendConcurrently(8, func(int) *apitest.Response {
+		return city.CreateUser(api.RoleCitizen).Post(city.path+"/ratings", api.RatingInput{Stars: 1})
+	})
+
+	assert.Len(t, supervisor.ListNotificationKinds(), 1)
+}
+
+func TestManualDirtyStatusCreatesCleaningReportUnderAutomaticAssignment(t *testing.T) {
+	city := newCity(t)
+	city.admin.Put("/zones/"+city.zone.ID.String(), api.ZoneInput{Name: city.zone.Name, AutoAssign: new(true)}).RequireSuccess()
+
+	city.setStatus(api.CleanlinessStatusDirty)
+
+	assert.NotNil(t, city.getCleaningReportID())
+}
+
+func TestDeleteFacilityWithUnresolvedCleaningReportIsRefused(t *testing.T) {
+	city := newCity(t)
+	city.admin.Post(city.path+"/cleaning-report", nil).RequireSuccess()
+
+	problem := city.admin.Delete(city.path).RequireProblem(http.StatusConflict, api.ErrorCodeInUse)
+
+	assert.Equal(t, map[string]any{"reports": 1.0}, (*problem.Params)["usages"])
+}
