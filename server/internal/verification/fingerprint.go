@@ -19,7 +19,7 @@ const (
 	gridSize        = 32
 	// maxCellDifference is the largest change of one grid cell, out of 255, that resizing and
 	// recompression explain. Removing an object changes the cells that it covered by far more.
-	maxCellDifference = 20
+	maxCellDifference = 22
 )
 
 // fingerprint describes a photo independently of its size and compression.
