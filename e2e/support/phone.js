@@ -72,12 +72,15 @@ export class Phone {
     return this.page.evaluate(name => window.phone.getState()[name], key);
   }
 
-  async signIn(session) {
-    await this.page.evaluate(async value => {
-      await window.phone.runtime.signIn(value);
-      // The first fetch skips the history, so it must precede the test's events.
-      await window.phone.device.push.fetchMessages();
-    }, session);
+  async signIn({token, user}) {
+    await this.page.evaluate(
+      async value => {
+        await window.phone.runtime.signIn(value);
+        // The first fetch skips the history, so it must precede the test's events.
+        await window.phone.device.push.fetchMessages();
+      },
+      {token, user},
+    );
   }
 
   async setDisplay(display) {
