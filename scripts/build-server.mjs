@@ -17,11 +17,9 @@ await build({
     emptyOutDir: true,
   },
 });
-execFileSync(
-  'go',
-  ['-C', 'server', 'build', '-o', binaryPath, './cmd/saaf'],
-  {stdio: 'inherit'},
-);
+execFileSync('go', ['-C', 'server', 'build', '-o', binaryPath, './cmd/saaf'], {
+  stdio: 'inherit',
+});
 
 const binary = readFileSync(binaryPath);
 const foundMarker = developmentMarkers.find(marker => binary.includes(marker));

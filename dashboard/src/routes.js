@@ -13,6 +13,7 @@ import {
   ScrollText,
   Siren,
   Toilet,
+  Upload,
   UserRoundCog,
   UsersRound,
 } from 'lucide-react';
@@ -111,6 +112,12 @@ export const pages = [
     isAdminOnly: true,
     load: async () =>
       (await import('./pages/comments/CommentsPage')).CommentsPage,
+  },
+  {
+    path: 'import',
+    icon: Upload,
+    isAdminOnly: true,
+    load: async () => (await import('./pages/import/ImportPage')).ImportPage,
   },
   {
     path: 'api-keys',

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"strings"
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/contact"
@@ -20,10 +21,11 @@ var helpCenterKind = kind{
 	writeRecords:   writeHelpCenters,
 }
 
-// newContactParser adapts a normalizer that the API's forms also use.
+// newContactParser adapts a normalizer that the API's forms also use. A tool that
+// took a phone number for a float appends ".0".
 func newContactParser(normalize func(string) (string, error)) valueParser {
 	return func(cell string) (string, bool) {
-		value, err := normalize(normalizeNumber(cell))
+		value, err := normalize(strings.TrimSuffix(normalizeNumber(cell), ".0"))
 		return value, err == nil
 	}
 }

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/width"
+
 	"saaf.app/server/api"
 	"saaf.app/server/internal/datafile"
 )
@@ -59,7 +61,7 @@ func normalizeHeader(header string) string {
 }
 
 func normalizeWords(text string) string {
-	return strings.TrimSpace(nonWordRun.ReplaceAllString(strings.ToLower(text), " "))
+	return strings.TrimSpace(nonWordRun.ReplaceAllString(strings.ToLower(width.Fold.String(text)), " "))
 }
 
 // matchHeaders maps fields to columns by header. The name comes last, because its

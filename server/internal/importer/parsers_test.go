@@ -12,7 +12,7 @@ import (
 func TestCoordinatePairSpellingsGiveTheSamePoint(t *testing.T) {
 	for _, text := range []string{
 		"12.975,77.5", "12.975, 77.5", "(12.975 77.5)", "12,975; 77,5", "12,975, 77,5", "12,975 77,5", "१२.९७५, ७७.५",
-		"12.975° N, 77.5° E", "77.5E 12.975N", `12°58'30"N 77°30'00"E`, "POINT (77.5 12.975)",
+		"12.975° N, 77.5° E", "77.5E 12.975N", `12°58'30"N 77°30'00"E`, "POINT (77.5 12.975)", "１２．９７５, ７７．５",
 	} {
 		t.Run(text, func(t *testing.T) {
 			actual, ok := parseCoordinatePair(text)

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/paulmach/orb"
+	"golang.org/x/text/width"
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/contact"
@@ -187,8 +188,8 @@ func newKeywordParser(keywords ...keyword) valueParser {
 	}
 }
 
-// normalizeNumber converts Indic digits and the Unicode minus, and drops the
+// normalizeNumber converts Indic and full-width digits and the Unicode minus, and drops the
 // apostrophe that spreadsheets put before a number stored as text.
 func normalizeNumber(text string) string {
-	return strings.Trim(strings.ReplaceAll(contact.NormalizeDigits(strings.TrimPrefix(text, "'")), "−", "-"), " ")
+	return strings.Trim(strings.ReplaceAll(contact.NormalizeDigits(width.Fold.String(strings.TrimPrefix(text, "'"))), "−", "-"), " ")
 }

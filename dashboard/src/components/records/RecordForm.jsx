@@ -17,6 +17,7 @@ import {useRecordWriter} from './useRecordWriter';
  * @param {object} props.emptyValues One entry per field; `record` overrides them.
  * @param {(values: object) => object} [props.toBody] Omits empty values by default.
  * @param {(saved: object) => string | undefined} [props.getSuccessMessage]
+ * @param {(saved: object) => void} [props.onSaved]
  */
 export function RecordForm({
   namespace,
@@ -27,6 +28,7 @@ export function RecordForm({
   emptyValues,
   toBody = omitEmptyValues,
   getSuccessMessage,
+  onSaved,
   ...dialogProps
 }) {
   const {t} = useTranslation(namespace);
@@ -49,6 +51,7 @@ export function RecordForm({
       },
     );
     toast.showSuccess(getSuccessMessage?.(saved) ?? t('common:records.saved'));
+    onSaved?.(saved);
   }
 
   return (

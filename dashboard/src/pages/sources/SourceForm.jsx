@@ -7,7 +7,7 @@ import {RecordForm} from '../../components/records/RecordForm';
 const emptyValues = {title: '', issuer: '', publishedOn: '', reference: ''};
 
 /** Creates or edits a citation. */
-export function SourceForm({record, onClose}) {
+export function SourceForm({record, onSaved, onClose}) {
   const {t} = useTranslation('sources');
   return (
     <RecordForm
@@ -18,6 +18,7 @@ export function SourceForm({record, onClose}) {
       createOperationId="createCitation"
       updateOperationId="updateCitation"
       emptyValues={emptyValues}
+      onSaved={onSaved}
       onClose={onClose}>
       <FormField
         name="title"

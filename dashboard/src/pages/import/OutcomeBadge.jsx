@@ -1,0 +1,16 @@
+import {CirclePlus, CircleX, RefreshCw} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+
+import {Badge} from '../../components/Badge';
+
+const appearances = {
+  created: {tone: 'success', icon: CirclePlus},
+  updated: {tone: 'info', icon: RefreshCw},
+  skipped: {tone: 'danger', icon: CircleX},
+};
+
+/** An ImportOutcome, in the color that the preview's map gives it. */
+export function OutcomeBadge({outcome}) {
+  const {t} = useTranslation('import');
+  return <Badge {...appearances[outcome]}>{t(`outcomes.${outcome}`)}</Badge>;
+}

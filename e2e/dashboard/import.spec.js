@@ -1,0 +1,93 @@
+import {expect, test} from '../support/fixtures';
+import {
+  buildFacilityFile,
+  chooseFile,
+  finishImport,
+} from '../support/importFile';
+
+async function openColumnsStep({city, openDashboard}) {
+  const {token, api} = city.admin;
+  const citation = await api.createCitation({
+    body: {title: 'Toilet survey', issuer: 'City', publishedOn: '2026-04-01'},
+  });
+  const dashboard = await openDashboard('/import?kind=facilities', {token});
+  const {page} = dashboard;
+  await chooseFile(page, 'toilets.csv', buildFacilityFile(city.center));
+  await page.getByLabel('Type of facility').selectOption('toilet');
+  await page.getByLabel('Source', {exact: true}).selectOption(citation.id);
+  return dashboard;
+}
+
+test('the preview names the problem of each row', async ({
+  city,
+  openDashboard,
+}) => {
+  const dashboard = await openColumnsStep({city, openDashboard});
+
+  await dashboard.page.getByRole('button', {name: 'Check the rows'}).click();
+
+  await expect(dashboard.getRow('Old Fort')).toContainText('look swapped');
+  await expect(dashboard.getRow('Highway Stop')).toContainText(
+    'outside every zone',
+  );
+  await expect(dashboard.getRow('Temple Gate')).toContainText(
+    '“Partly” isn’t yes or no',
+  );
+});
+
+test('imported facilities reach citizens', async ({city, openDashboard}) => {
+  const {page} = await openColumnsStep({city, openDashboard});
+
+  await finishImport(page);
+
+  const {items} = await city.citizen.api.listFacilities({
+    query: {...city.center, limit: 3},
+  });
+  expect(items.map(facility => facility.name)).toEqual([
+    'Bus Stand',
+    'Fish Market',
+    'Temple Gate',
+  ]);
+});
+
+test('a missing column is named beside its field', async ({
+  city,
+  openDashboard,
+}) => {
+  const {page} = await openColumnsStep({city, openDashboard});
+  await page.getByLabel('Longitude').selectOption('');
+
+  await page.getByRole('button', {name: 'Check the rows'}).click();
+
+  await expect(page.getByLabel('Longitude')).toHaveAccessibleDescription(
+    'Choose one to continue.',
+  );
+});
+
+test('a malformed file is refused with its line', async ({
+  city,
+  openDashboard,
+}) => {
+  const {page} = await openDashboard('/import', {token: city.admin.token});
+
+  await chooseFile(page, 'wards.geojson', '{\n"type": "Feature",\n}');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'isn’t valid GeoJSON at line 3',
+  );
+});
+
+test('axe finds no violation in any step', async ({city, openDashboard}) => {
+  const dashboard = await openColumnsStep({city, openDashboard});
+
+  await dashboard.expectNoAxeViolations();
+  for (const [buttonName, expectedText] of [
+    ['Check the rows', 'Back to columns'],
+    ['Import 3 records', 'Import complete'],
+    ['Import another file', 'What does the file list?'],
+  ]) {
+    await dashboard.page.getByRole('button', {name: buttonName}).click();
+    await expect(dashboard.page.getByText(expectedText)).toBeVisible();
+    await dashboard.expectNoAxeViolations();
+  }
+});
