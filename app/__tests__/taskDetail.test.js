@@ -29,8 +29,8 @@ test('Start at 99 m queues the fix taken with the photo', async () => {
   ]);
 });
 
-test('Start at 101 m does not open the camera', async () => {
-  const {device} = await openTask({position: getPointNorth(100.5)});
+test('Start just beyond 100 m does not open the camera', async () => {
+  const {device} = await openTask({position: getPointNorth(100.2)});
   const takePhoto = jest.spyOn(device.photos, 'takePhoto');
 
   await pressButton('Start');
@@ -43,7 +43,7 @@ test('Start is refused if the photo is taken after walking away', async () => {
   const {device, controls, outbox} = await openTask();
   const {takePhoto} = device.photos;
   device.photos.takePhoto = () => {
-    controls.setState({position: getPointNorth(499.5)});
+    controls.setState({position: getPointNorth(500)});
     return takePhoto();
   };
 

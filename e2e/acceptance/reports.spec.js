@@ -130,7 +130,7 @@ test('Acceptance check 6: Start is blocked beyond 100 m, and shows the distance'
   const task = await city.assignReport(await city.addReport());
   const {page} = await openPhone({
     session: city.worker,
-    position: moveNorth(city.center, 239.5),
+    position: moveNorth(city.center, 240),
   });
   await openTask(page, 'Garbage pile');
 

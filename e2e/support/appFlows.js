@@ -4,9 +4,11 @@ import {expect} from '@playwright/test';
 export const getButton = (page, name) =>
   page.getByRole('button', {name, exact: true});
 
-/** Returns `text` on the visible screen. The screens below it stay in the document. */
+/** Returns `text` on the visible screen. The other screens stay in the document, with `aria-hidden`. */
 export const getVisibleText = (page, text) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
+  page
+    .getByText(text, {exact: true})
+    .and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
 /** Opens the bottom tab `name`. */
 export const openTab = (page, name) =>

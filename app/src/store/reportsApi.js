@@ -68,7 +68,10 @@ export const reportsApi = serverApi.injectEndpoints({
   }),
 });
 
+/** Leaves out a report that belongs on a page that has not been loaded. */
 function upsertIntoPages({pages}, report) {
+  const isOlder = other =>
+    Date.parse(other.createdAt) <= Date.parse(report.createdAt);
   for (const {items} of pages) {
     const index = items.findIndex(item => item.id === report.id);
     if (index >= 0) {
@@ -76,7 +79,11 @@ function upsertIntoPages({pages}, report) {
       return;
     }
   }
-  pages[0].items.unshift(report);
+  const page = pages.find(
+    ({items, nextCursor}) => !nextCursor || items.some(isOlder),
+  );
+  const newerCount = page?.items.filter(item => !isOlder(item)).length;
+  page?.items.splice(newerCount, 0, report);
 }
 
 /** Writes `report` into its own cache entry and into every cached list. */

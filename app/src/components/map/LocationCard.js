@@ -5,6 +5,7 @@ import {Button, Card, Column, Row, Text} from '../base';
 const styles = StyleSheet.create({
   caption: {
     minHeight: 56,
+    alignContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     columnGap: spacing.md,

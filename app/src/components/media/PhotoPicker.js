@@ -1,12 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
+import {radii} from '@saaf/design-tokens';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
+import {ActivityIndicator} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
 import {useDevice} from '../../hooks/useDevice';
 import {usePhotoCapture} from '../../hooks/usePhotoCapture';
 import {getColor} from '../../styles/theme';
 import {Column, Icon, PermissionNotice, Row, Touchable} from '../base';
 import {AttachButton} from './AttachButton';
 import {Thumbnail} from './Thumbnail';
+
+const thumbnailSize = 76;
+
+const PendingPhoto = styled.View`
+  width: ${thumbnailSize}px;
+  height: ${thumbnailSize}px;
+  justify-content: center;
+  border-radius: ${radii.thumbnail}px;
+  background-color: ${getColor('surfaceRaised')};
+`;
 
 const Attachment = styled.View`
   z-index: 1;
@@ -35,17 +48,31 @@ const RemoveDisc = styled.View`
  * @param {object} props
  * @param {import('../../services/deviceServices').StoredFile[]} props.photos
  * @param {Function} props.onChange Called with the new `photos`.
+ * @param {(isBusy: boolean) => void} [props.onBusyChange] A form must not be
+ *   sent while a photo is being compressed.
  * @param {number} props.maxCount
  * @param {string} [props.category] The report category that the photos show.
  * @param {import('react').ReactNode} [props.children] Further `AttachButton`s.
  */
-export function PhotoPicker({photos, onChange, maxCount, category, children}) {
+export function PhotoPicker({
+  photos,
+  onChange,
+  onBusyChange,
+  maxCount,
+  category,
+  children,
+}) {
   const {t} = useTranslation('media');
   const {files} = useDevice();
   const navigation = useNavigation();
   const {takePhoto, pickPhotos, isCapturing, isCameraDenied} =
     usePhotoCapture();
+  const {colors} = useTheme();
   const freeCount = maxCount - photos.length;
+
+  useEffect(() => {
+    onBusyChange?.(isCapturing);
+  }, [isCapturing, onBusyChange]);
 
   async function addCameraPhoto() {
     const photo = await takePhoto({category});
@@ -77,7 +104,7 @@ export function PhotoPicker({photos, onChange, maxCount, category, children}) {
               role="button"
               aria-label={t('viewPhoto', {number: index + 1})}
               onPress={() => openViewer(index)}>
-              <Thumbnail uri={files.getUri(photo)} size={76} />
+              <Thumbnail uri={files.getUri(photo)} size={thumbnailSize} />
             </Touchable>
             <RemoveButton
               aria-label={t('removePhoto', {number: index + 1})}
@@ -89,6 +116,14 @@ export function PhotoPicker({photos, onChange, maxCount, category, children}) {
             </RemoveButton>
           </Attachment>
         ))}
+        {isCapturing && (
+          <PendingPhoto>
+            <ActivityIndicator
+              aria-label={t('states.loading')}
+              color={colors.accent}
+            />
+          </PendingPhoto>
+        )}
         {freeCount > 0 && (
           <>
             <AttachButton

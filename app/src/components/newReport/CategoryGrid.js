@@ -1,12 +1,9 @@
 import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useTheme} from 'styled-components/native';
+import {StyleSheet} from 'react-native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {categoryIcons} from '../../utils/reports';
 import {ChoiceTile, Icon, Row, Text} from '../base';
-
-/** Three columns need this much screen width at the standard text size. */
-const minThreeColumnWidth = 300;
 
 const styles = StyleSheet.create({
   tile: {
@@ -24,12 +21,8 @@ const styles = StyleSheet.create({
 /** The report categories, as pictures that can be chosen without reading. */
 export function CategoryGrid({category, onChange}) {
   const {t} = useTranslation('newReport');
-  const {width, fontScale} = useWindowDimensions();
-  const {textScale} = useTheme();
-  const columnStyle =
-    width / (textScale * fontScale) >= minThreeColumnWidth
-      ? styles.third
-      : styles.half;
+
+  const columnStyle = useIsCompact() ? styles.half : styles.third;
 
   return (
     <Row role="radiogroup" aria-label={t('title')} align="stretch" isWrapping>

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDevice} from '../../hooks/useDevice';
 import {useReportDraft} from '../../hooks/useReportDraft';
-import {FieldError, TextField} from '../base';
+import {Button, FieldError, TextField} from '../base';
 import {PhotoPicker} from '../media/PhotoPicker';
 import {VoicePlayer} from '../media/VoicePlayer';
 import {VoiceRecorderButton} from '../media/VoiceRecorderButton';
@@ -17,21 +17,23 @@ const {photoUrls: photoLimits, description: descriptionLimits} =
 const minCountedLength = 800;
 
 const styles = StyleSheet.create({
-  collapsed: {minHeight: sizes.button, height: sizes.button},
+  collapsed: {minHeight: sizes.button, height: sizes.button, paddingTop: 15},
 });
 
 /** The photos, voice note and description of the report draft. `error` concerns them together. */
-export function EvidenceFields({error, descriptionError}) {
+export function EvidenceFields({error, descriptionError, onBusyChange}) {
   const {t} = useTranslation('newReport');
   const {files} = useDevice();
   const {draft, changeDraft, removeVoiceNote} = useReportDraft();
   const [isTyping, setIsTyping] = useState(false);
   const {photos, voiceNote, description, category} = draft;
+  const isTextHidden = Boolean(voiceNote) && description === '' && !isTyping;
   const counter = `${description.length} / ${descriptionLimits.maxLength}`;
 
   return (
     <>
       <PhotoPicker
+        onBusyChange={onBusyChange}
         photos={photos}
         maxCount={photoLimits.maxItems}
         category={category ?? undefined}
@@ -50,20 +52,30 @@ export function EvidenceFields({error, descriptionError}) {
           onRemove={removeVoiceNote}
         />
       )}
-      <TextField
-        label={t('description')}
-        isLabelHidden
-        placeholder={t('description')}
-        value={description}
-        maxLength={descriptionLimits.maxLength}
-        multiline
-        hint={description.length >= minCountedLength ? counter : undefined}
-        error={descriptionError}
-        style={!isTyping && description === '' && styles.collapsed}
-        onFocus={() => setIsTyping(true)}
-        onBlur={() => setIsTyping(false)}
-        onChangeText={text => changeDraft({description: text})}
-      />
+      {isTextHidden ? (
+        <Button
+          variant="text"
+          icon="pencil"
+          label={t('description')}
+          onPress={() => setIsTyping(true)}
+        />
+      ) : (
+        <TextField
+          autoFocus={isTyping}
+          label={t('description')}
+          isLabelHidden
+          placeholder={t('description')}
+          value={description}
+          maxLength={descriptionLimits.maxLength}
+          multiline
+          hint={description.length >= minCountedLength ? counter : undefined}
+          error={descriptionError}
+          style={!isTyping && description === '' && styles.collapsed}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
+          onChangeText={text => changeDraft({description: text})}
+        />
+      )}
     </>
   );
 }

@@ -30,6 +30,7 @@ export function ReportForm({sendError, onSend}) {
   const draftLocation = useDraftLocation();
   const scrollRef = useRef(null);
   const [reportedPart, setReportedPart] = useState(null);
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const missingPart = findMissingPart(draft);
   const error = draftLocation.coverageError ?? sendError;
 
@@ -64,7 +65,11 @@ export function ReportForm({sendError, onSend}) {
       {getMissingText('location') && (
         <FieldError message={getMissingText('location')} />
       )}
-      <Button label={t('send')} onPress={sendIfComplete} />
+      <Button
+        label={t('send')}
+        disabled={isAddingPhoto}
+        onPress={sendIfComplete}
+      />
     </>
   );
 
@@ -83,6 +88,7 @@ export function ReportForm({sendError, onSend}) {
         onChange={category => changeDraft({category})}
       />
       <EvidenceFields
+        onBusyChange={setIsAddingPhoto}
         error={getMissingText('evidence')}
         descriptionError={getFieldErrorText(sendError, 'description')}
       />

@@ -42,7 +42,8 @@ function TimelineEvent({event, title, isLast}) {
   const {formatDateTime} = useFormat();
   const details = [
     event.blockReason && t(`blockReasons.${event.blockReason}`),
-    event.note,
+    // The reason of a rejection has a notice of its own.
+    event.action !== 'reject' && event.note,
   ].filter(Boolean);
 
   return (

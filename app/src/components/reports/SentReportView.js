@@ -73,7 +73,14 @@ export function SentReportView({reportId}) {
         <StaleNotice query={query} />
         <ReportNotices report={report} nowMs={nowMs} />
         <ReportTimeline report={report} />
-        <ReportLocation report={report} subtitle={report.zoneName} />
+        <ReportLocation
+          report={report}
+          subtitle={
+            report.address.includes(report.zoneName)
+              ? undefined
+              : report.zoneName
+          }
+        />
       </ProblemOverview>
     </Screen>
   );

@@ -68,6 +68,11 @@ export function StepObstacleNotices({
 }) {
   const {t} = useTranslation('tasks');
   const {formatDistance} = useFormat();
+  // Rounding must not show a refused distance as the limit itself.
+  const distanceMeters = Math.max(
+    blockedDistanceMeters,
+    maxStartDistanceMeters + 1,
+  );
 
   return (
     <>
@@ -76,7 +81,7 @@ export function StepObstacleNotices({
           tone="warning"
           icon="footprints"
           title={t('tooFar.title', {
-            distance: formatDistance(Math.ceil(blockedDistanceMeters)),
+            distance: formatDistance(distanceMeters),
           })}
           message={t('tooFar.message', {
             distance: formatDistance(maxStartDistanceMeters),

@@ -1,12 +1,11 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {useTheme} from 'styled-components/native';
 import {useDevice} from '../../hooks/useDevice';
 import {useFormat} from '../../hooks/useFormat';
+import {usePosition} from '../../hooks/usePosition';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useTaskActions} from '../../hooks/useTaskActions';
-import {selectLastFix} from '../../store/locationSlice';
 import {getDistanceMeters} from '../../utils/geo';
 import {getRegionAround} from '../../utils/mapRegion';
 import {isTaskEnded, maxStartDistanceMeters} from '../../utils/tasks';
@@ -31,7 +30,8 @@ function TaskLocation({report}) {
   const {t} = useTranslation('tasks');
   const {formatDistance} = useFormat();
   const {colors} = useTheme();
-  const lastFix = useSelector(selectLastFix);
+  const position = usePosition({shouldPrompt: false});
+  const lastFix = position.status === 'denied' ? null : position.lastFix;
   const distanceMeters = lastFix
     ? getDistanceMeters(lastFix, report)
     : Infinity;
