@@ -35,6 +35,8 @@ var (
 func (l requestLimits) enforce(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if request.ContentLength > l.maxBodyBytes {
+			// Without this header, net/http would wait for the body before it responds.
+			writer.Header().Set("Connection", "close")
 			problem.Write(writer, request, &http.MaxBytesError{Limit: l.maxBodyBytes})
 			return
 		}

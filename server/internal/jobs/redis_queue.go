@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,7 +16,13 @@ import (
 const (
 	jobTimeout      = 10 * time.Minute
 	shutdownTimeout = 10 * time.Second
+	// After a failed enqueue, others fail at once for this long. Otherwise a request that enqueues
+	// hundreds of jobs would wait for Redis hundreds of times.
+	failureCooldown = 3 * time.Second
 )
+
+// ErrQueueUnavailable means that Enqueue did not contact Redis, because it failed a moment ago.
+var ErrQueueUnavailable = errors.New("the job queue failed recently")
 
 // queuePolicy configures the workers of one asynq queue.
 type queuePolicy struct {
@@ -43,6 +50,7 @@ type RedisQueue struct {
 	client    *asynq.Client
 	namespace string
 	location  *time.Location
+	failedAt  atomic.Pointer[time.Time]
 }
 
 // OpenRedisQueue connects to Redis. Queues with different namespaces share no jobs.
@@ -68,8 +76,14 @@ func (q *RedisQueue) Enqueue(ctx context.Context, job Job) error {
 	policy := defaultPolicy
 	if job.IsUrgent {
 		policy = urgentPolicy
+	} else if failedAt := q.failedAt.Load(); failedAt != nil && time.Since(*failedAt) < failureCooldown {
+		return ErrQueueUnavailable
 	}
-	return q.enqueueTask(ctx, job, policy, asynq.MaxRetry(policy.maxRetryCount))
+	err := q.enqueueTask(ctx, job, policy, asynq.MaxRetry(policy.maxRetryCount))
+	if err != nil {
+		q.failedAt.Store(new(time.Now()))
+	}
+	return err
 }
 
 // Run implements Queue.

@@ -118,3 +118,15 @@ func TestRecurringJobRunsOncePerPeriodAcrossServers(t *testing.T) {
 	// One run per server would reach runCount in the first period.
 	assert.GreaterOrEqual(t, lastRunTime.Unix()-startSecond, int64(runCount))
 }
+
+func TestEnqueueStopsWaitingForRedisAfterAFailure(t *testing.T) {
+	t.Parallel()
+	redis := redistest.Start(t)
+	queue, err := jobs.OpenRedisQueue(redis.URL, "saaf", time.UTC)
+	require.NoError(t, err)
+	defer queue.Close()
+	redis.Kill()
+	require.Error(t, queue.Enqueue(t.Context(), jobs.Job{Type: "record"}))
+
+	assert.ErrorIs(t, queue.Enqueue(t.Context(), jobs.Job{Type: "record"}), jobs.ErrQueueUnavailable)
+}
