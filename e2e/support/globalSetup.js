@@ -4,6 +4,10 @@ import {buildPaths} from './buildPaths';
 
 const runCommand = promisify(execFile);
 
+function buildWithGo(directory, outputPath) {
+  return runCommand('go', ['build', '-o', outputPath], {cwd: directory});
+}
+
 function buildWithVite(directory, outputDirectory) {
   return runCommand(
     'npx',
@@ -12,10 +16,11 @@ function buildWithVite(directory, outputDirectory) {
   );
 }
 
-/** Builds the dev server, the phone preview and the production dashboard. */
+/** Builds both servers, the phone preview and the production dashboard. */
 export default async function buildAll() {
   await Promise.all([
-    runCommand('go', ['-C', 'dev/server', 'build', '-o', buildPaths.server]),
+    buildWithGo('dev/server', buildPaths.server),
+    buildWithGo('server/cmd/saaf', buildPaths.productionServer),
     buildWithVite('dev/preview', buildPaths.preview),
     buildWithVite('dashboard', buildPaths.dashboard),
   ]);

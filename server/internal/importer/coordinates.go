@@ -18,7 +18,7 @@ const polarLatitude = 66
 const numberPattern = `\d+(?:[.,]\d+)?`
 
 var (
-	pointFields = []api.ImportField{api.ImportFieldLocation, api.ImportFieldLat, api.ImportFieldLon}
+	pointFields = []api.ImportField{api.ImportFieldLat, api.ImportFieldLon, api.ImportFieldLocation}
 
 	// anglePattern matches 12.97, 12,97, 12.97° N and 12°58'17.8"N.
 	anglePattern = regexp.MustCompile(`^([NSEW]?) ?([+-]?)(` + numberPattern + `(?:E[+-]?\d+)?) ?` +

@@ -80,6 +80,10 @@ func (k kind) matchHeaders(columns []string) api.ImportMapping {
 			}
 		}
 	}
+	// "Lat/Long" would also match the pattern of the latitude alone.
+	if k.hasPoint() {
+		claimColumn(api.ImportFieldLocation, headerPatterns[api.ImportFieldLocation]...)
+	}
 	for _, field := range k.fields {
 		if field != api.ImportFieldName {
 			claimColumn(field, headerPatterns[field]...)

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Card, Row} from '../../components/Layout';
+import {Card, Stack} from '../../components/Layout';
 import {importKinds} from './importKinds';
 
 /** Reports the committed counts, and leads to the records or to the next kind. */
@@ -19,11 +19,7 @@ export function DoneStep({flow, onKindChange}) {
           title={t('doneTitle')}
           description={t('doneSummary', flow.commit.data)}
           action={
-            <Row>
-              <Button to={importKinds[flow.kind].pagePath}>
-                {t('viewRecords')}
-              </Button>
-              <Button onClick={flow.restart}>{t('importAnotherFile')}</Button>
+            <Stack gap={8}>
               {nextKind && (
                 <Button
                   variant="primary"
@@ -31,7 +27,11 @@ export function DoneStep({flow, onKindChange}) {
                   {t(`kinds.${nextKind}.title`)}
                 </Button>
               )}
-            </Row>
+              <Button to={importKinds[flow.kind].pagePath}>
+                {t('viewRecords')}
+              </Button>
+              <Button onClick={flow.restart}>{t('importAnotherFile')}</Button>
+            </Stack>
           }
         />
       </Card>

@@ -51,7 +51,11 @@ export function PreviewMap({rows, hasPolygons}) {
     {type: 'circle', paint: {'circle-color': color, 'circle-radius': radius}},
   ];
   return (
-    <ZoneMap label={t('mapLabel')} bounds={bounds} hasLabels={false}>
+    <ZoneMap
+      label={t('mapLabel')}
+      bounds={bounds}
+      maxFitZoom={13}
+      hasLabels={!hasPolygons}>
       <MapLayer
         id="import"
         data={data}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../components/Badge';
 import {Select} from '../../components/fields/Select';
-import {MutedText, Stack} from '../../components/Layout';
+import {MutedText, Row, Stack} from '../../components/Layout';
 import {PagedTable} from '../../components/PagedTable';
 import {useFormatters} from '../../hooks/useFormatters';
 import {OutcomeBadge} from './OutcomeBadge';
@@ -125,12 +125,14 @@ export function PreviewTables({preview: {issues, issueCounts, rows}, fields}) {
   return (
     <>
       {issues.length > 0 && (
-        <Select
-          aria-label={t('show')}
-          options={options}
-          value={view}
-          onChange={setView}
-        />
+        <Row>
+          <Select
+            aria-label={t('show')}
+            options={options}
+            value={view}
+            onChange={setView}
+          />
+        </Row>
       )}
       {view === allRows ? (
         <RowTable rows={rows} fields={fields} />
