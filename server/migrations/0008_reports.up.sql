@@ -58,11 +58,26 @@ CREATE TABLE reports (
     review_reasons     text[],
     description        text NOT NULL DEFAULT '',
     photo_ids          uuid[] NOT NULL DEFAULT '{}',
-    voice_id           uuid
+    voice_id           uuid,
+    -- The words of address, split at ASCII punctuation as internal/reportfilter splits a search.
+    address_words      tsvector NOT NULL
+        GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(address, '[!-/:-@[-`{-~]', ' ', 'g'))) STORED
 );
 
-CREATE INDEX reports_created_index ON reports (created_at, id) WHERE merged_into_id IS NULL;
-CREATE INDEX reports_zone_index ON reports (zone_id, created_at, id);
+-- The included columns let the complaints table filter and count without reading rows.
+CREATE INDEX reports_created_index ON reports (created_at, id) INCLUDE (zone_id, status, category)
+    WHERE merged_into_id IS NULL;
+CREATE INDEX reports_zone_index ON reports (zone_id, created_at, id) INCLUDE (status, category, merged_into_id);
+CREATE INDEX reports_status_index ON reports (status, category, zone_id) INCLUDE (created_at, id)
+    WHERE merged_into_id IS NULL;
+CREATE INDEX reports_unresolved_index ON reports (zone_id, created_at, id)
+    INCLUDE (status, category, due_at, is_blocked, reopen_count)
+    WHERE merged_into_id IS NULL AND status IN ('submitted', 'assigned', 'in_progress');
+CREATE INDEX reports_cell_index ON reports (cell_x, cell_y) INCLUDE (lat, lon, created_at, id, zone_id, status, category)
+    WHERE merged_into_id IS NULL;
+-- Every search reads the whole pending list, so it is kept at a sixteenth of the default size.
+CREATE INDEX reports_address_index ON reports USING gin (address_words) WITH (gin_pending_list_limit = 256);
+CREATE INDEX reports_review_index ON reports (created_at, id) WHERE review_reasons IS NOT NULL;
 CREATE INDEX reports_author_index ON reports (author_id, created_at, id) WHERE author_id IS NOT NULL;
 CREATE INDEX reports_merged_index ON reports (merged_into_id) WHERE merged_into_id IS NOT NULL;
 CREATE INDEX reports_facility_index ON reports (facility_id) WHERE facility_id IS NOT NULL;

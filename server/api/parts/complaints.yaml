@@ -94,7 +94,7 @@ paths:
   /reports/bulk-assign:
     post:
       operationId: assignReports
-      summary: Assign several reports, each in its own transaction
+      summary: Assign several reports, each independently of the others
       tags: [complaints]
       x-roles: [supervisor, admin]
       parameters:
@@ -114,7 +114,7 @@ paths:
   /reports/bulk-reject:
     post:
       operationId: rejectReports
-      summary: Reject several reports, each in its own transaction
+      summary: Reject several reports, each independently of the others
       tags: [complaints]
       x-roles: [supervisor, admin]
       parameters:
@@ -243,7 +243,7 @@ components:
     ReportSearch:
       name: search
       in: query
-      description: A reference, or a part of the address.
+      description: A reference, or words of the address. The last word can be incomplete.
       schema: {type: string, maxLength: 100}
     ReportQueueName:
       name: queue

@@ -78,7 +78,7 @@ paths:
       operationId: mergeReports
       summary: Merge duplicates into this report
       description: >-
-        Each duplicate must be submitted or assigned, and in the same zone (422
+        Each duplicate must be unresolved, and in the same zone (422
         `merge_across_zones`). Its task is cancelled, and its status follows
         this report from then on.
       tags: [duplicates]

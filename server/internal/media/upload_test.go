@@ -175,3 +175,12 @@ func FuzzSave(f *testing.F) {
 		}
 	})
 }
+
+func BenchmarkSavePhoto(b *testing.B) {
+	server, user := newUploader(b)
+	content := apitest.EncodeJPEG(b, apitest.DrawScene(1, 1600), 90)
+	for b.Loop() {
+		_, err := server.Media.Save(b.Context(), user.ID, content)
+		require.NoError(b, err)
+	}
+}

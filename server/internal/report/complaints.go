@@ -10,8 +10,14 @@ import (
 	"saaf.app/server/internal/reportfilter"
 )
 
-// countCap bounds the rows that a count reads, so that its time does not grow with the table.
-const countCap = 2500
+// getCountCap bounds the rows that a count reads, so that its time does not grow with the table.
+// A search has to read table rows, where the other filters read only an index.
+func getCountCap(filter reportfilter.Filter) int {
+	if filter.Search != nil && *filter.Search != "" {
+		return 250
+	}
+	return 2500
+}
 
 // List returns one page of the supervisor's complaints table, newest first.
 func (s *Service) List(
@@ -29,7 +35,7 @@ func (s *Service) List(
 	if err != nil {
 		return api.ReportPage{}, err
 	}
-	totalCount := len(ids)
+	totalCount, countCap := len(ids), getCountCap(filter)
 	if page.After != nil || nextCursor != nil {
 		if totalCount, err = s.countMatches(ctx, caller, filter, countCap+1); err != nil {
 			return api.ReportPage{}, err
@@ -43,7 +49,7 @@ func (s *Service) List(
 
 // CountQueues returns the number of reports in each queue that match the rest of the filter.
 func (s *Service) CountQueues(ctx context.Context, caller auth.Caller, filter reportfilter.Filter) (api.QueueCounts, error) {
-	counts := api.QueueCounts{Cap: countCap}
+	counts := api.QueueCounts{Cap: getCountCap(filter)}
 	for _, target := range []struct {
 		queue *api.ReportQueue
 		count *int
@@ -56,7 +62,7 @@ func (s *Service) CountQueues(ctx context.Context, caller auth.Caller, filter re
 		{new(api.ReportQueueReview), &counts.Review},
 	} {
 		filter.Queue = target.queue
-		count, err := s.countMatches(ctx, caller, filter, countCap)
+		count, err := s.countMatches(ctx, caller, filter, counts.Cap)
 		if err != nil {
 			return api.QueueCounts{}, err
 		}

@@ -4,7 +4,6 @@ package reportfilter
 
 import (
 	"math"
-	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -62,7 +61,7 @@ func (f Filter) BuildConditions(caller auth.Caller, now time.Time) (*database.Co
 		conditions.Add("r.created_at < %s", getMidnight(*f.To, now.Location()).AddDate(0, 0, 1))
 	}
 	if f.Search != nil {
-		addSearch(conditions, strings.TrimSpace(*f.Search))
+		addSearch(conditions, *f.Search)
 	}
 	if f.Queue != nil {
 		addQueue(conditions, *f.Queue, now)
@@ -100,24 +99,6 @@ func addMembership[T any](conditions *database.Conditions, column string, values
 
 func getMidnight(date types.Date, location *time.Location) time.Time {
 	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, location)
-}
-
-var (
-	referencePattern = regexp.MustCompile(`^[0-9A-Z]{6}$`)
-	// A reference has no I, L or O, which callers read out for 1 and 0.
-	referenceNormalizer = strings.NewReplacer("I", "1", "L", "1", "O", "0", " ", "", "-", "", "#", "")
-)
-
-func addSearch(conditions *database.Conditions, text string) {
-	if text == "" {
-		return
-	}
-	pattern := database.BuildContainsPattern(text)
-	if reference := referenceNormalizer.Replace(strings.ToUpper(text)); referencePattern.MatchString(reference) {
-		conditions.Add("r.reference = %s OR r.address ILIKE %s", reference, pattern)
-		return
-	}
-	conditions.Add("r.address ILIKE %s", pattern)
 }
 
 func addQueue(conditions *database.Conditions, queue api.ReportQueue, now time.Time) {

@@ -1,0 +1,32 @@
+package reportfilter
+
+import (
+	"regexp"
+	"strings"
+
+	"saaf.app/server/internal/database"
+)
+
+var (
+	referencePattern = regexp.MustCompile(`^[0-9A-Z]{6}$`)
+	// A reference has no I, L or O, which callers read out for 1 and 0.
+	referenceNormalizer = strings.NewReplacer("I", "1", "L", "1", "O", "0", " ", "", "-", "", "#", "")
+	// ASCII punctuation includes every operator of a tsquery.
+	punctuationPattern = regexp.MustCompile(`[[:punct:]]`)
+)
+
+// addSearch matches a reference, or an address that has every word of text. The last word matches
+// as a prefix, because the supervisor may still be typing it.
+func addSearch(conditions *database.Conditions, text string) {
+	words := strings.Fields(punctuationPattern.ReplaceAllString(text, " "))
+	if len(words) == 0 {
+		return
+	}
+	const addressCondition = "r.address_words @@ to_tsquery('simple', %s)"
+	query := "'" + strings.Join(words, "' & '") + "':*"
+	if reference := referenceNormalizer.Replace(strings.ToUpper(text)); referencePattern.MatchString(reference) {
+		conditions.Add("r.reference = %s OR "+addressCondition, reference, query)
+		return
+	}
+	conditions.Add(addressCondition, query)
+}
