@@ -88,7 +88,7 @@ components:
     ReportSearch:
       name: search
       in: query
-      description: A reference, or a part of the address.
+      description: A reference, or words of the address. The last word can be incomplete.
       schema:
         type: string
         maxLength: 100
@@ -3064,6 +3064,7 @@ components:
           $ref: "#/components/schemas/NextCursor"
     AcceptTaskInput:
       type: object
+      description: An acceptance takes effect on receipt, whenever it was captured.
       properties:
         capturedAt:
           $ref: "#/components/schemas/CapturedAt"
@@ -4031,7 +4032,7 @@ paths:
   /reports/bulk-assign:
     post:
       operationId: assignReports
-      summary: Assign several reports, each in its own transaction
+      summary: Assign several reports, each independently of the others
       tags:
         - complaints
       x-roles:
@@ -4057,7 +4058,7 @@ paths:
   /reports/bulk-reject:
     post:
       operationId: rejectReports
-      summary: Reject several reports, each in its own transaction
+      summary: Reject several reports, each independently of the others
       tags:
         - complaints
       x-roles:
@@ -4319,9 +4320,9 @@ paths:
     post:
       operationId: mergeReports
       summary: Merge duplicates into this report
-      description: Each duplicate must be submitted or assigned, and in the same zone
-        (422 `merge_across_zones`). Its task is cancelled, and its status
-        follows this report from then on.
+      description: Each duplicate must be unresolved, and in the same zone (422
+        `merge_across_zones`). Its task is cancelled, and its status follows
+        this report from then on.
       tags:
         - duplicates
       x-roles:

@@ -232,6 +232,7 @@ components:
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
     AcceptTaskInput:
       type: object
+      description: An acceptance takes effect on receipt, whenever it was captured.
       properties:
         capturedAt: {$ref: '#/components/schemas/CapturedAt'}
     StartTaskInput:

@@ -54,6 +54,15 @@ func TestMergedProblemIsListedOnce(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{pair.primaryID}, pair.Supervisor.ListReportIDs(""))
 }
 
+func TestSearchingForADuplicatesReferenceFindsThePrimary(t *testing.T) {
+	t.Parallel()
+	pair := newMergedPair(t)
+
+	actual := pair.Supervisor.ListReportIDs("?search=" + pair.neighbor.GetReport(pair.duplicateID).Reference)
+
+	assert.Equal(t, []uuid.UUID{pair.primaryID}, actual)
+}
+
 func TestEveryAuthorIsNotifiedOfTheOutcome(t *testing.T) {
 	t.Parallel()
 	pair := newMergedPair(t)

@@ -40,6 +40,10 @@ func (s *Service) updateTask(ctx context.Context, caller auth.Caller, id uuid.UU
 		if !caller.CanAccessZone(current.ZoneID) {
 			return apperror.NotFound("task", id)
 		}
+		// A queued acceptance can arrive after dispatch has given the task to the same worker.
+		if update.action == api.TaskActionAccept && current.Status == api.TaskStatusAccepted && current.IsHeldBy(caller.ID) {
+			return nil
+		}
 		at := clock.GetLatest(clock.ResolveCaptureTime(update.capturedAt, s.Clock.Now()), current.CreatedAt)
 		if current.StartedAt != nil {
 			at = clock.GetLatest(at, *current.StartedAt)

@@ -32,6 +32,13 @@ func TestOneOfSeveralWorkersWinsAnOpenTask(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 7}, statuses)
 }
 
+func TestAcceptingOnesOwnTaskSucceeds(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+
+	ward.Worker.PostTaskAction(ward.CreateAssignedReport().Task.ID, "accept", api.AcceptTaskInput{}).RequireSuccess()
+}
+
 func TestAnotherWorkerCannotStartATask(t *testing.T) {
 	t.Parallel()
 	ward := apitest.NewWard(t)

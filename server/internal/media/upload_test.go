@@ -171,7 +171,8 @@ func FuzzSave(f *testing.F) {
 	f.Add(apitest.EncodeJPEG(f, apitest.DrawScene(1, 16), 60))
 	f.Fuzz(func(t *testing.T, content []byte) {
 		if _, err := server.Media.Save(t.Context(), user.ID, bytes.Clone(content)); err != nil {
-			require.IsType(t, &apperror.Error{}, err)
+			var refusal *apperror.Error
+			require.ErrorAs(t, err, &refusal)
 		}
 	})
 }

@@ -25,7 +25,9 @@ func addSearch(conditions *database.Conditions, text string) {
 	const addressCondition = "r.address_words @@ to_tsquery('simple', %s)"
 	query := "'" + strings.Join(words, "' & '") + "':*"
 	if reference := referenceNormalizer.Replace(strings.ToUpper(text)); referencePattern.MatchString(reference) {
-		conditions.Add("r.reference = %s OR "+addressCondition, reference, query)
+		// The reference of a merged report finds the report that it was merged into.
+		conditions.Add("r.id = (SELECT coalesce(merged_into_id, id) FROM reports WHERE reference = %s) OR "+addressCondition,
+			reference, query)
 		return
 	}
 	conditions.Add(addressCondition, query)
