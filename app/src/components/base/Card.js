@@ -26,7 +26,7 @@ export function Card({
     toneColors[tone];
   const Container = containerProps.onPress ? Touchable : View;
   const cardStyle = {
-    padding: padding === 'none' ? 0 : spacing[padding],
+    ...(padding !== 'none' && {padding: spacing[padding]}),
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -11,9 +11,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   padded: {paddingHorizontal: spacing.lg},
+  text: {paddingVertical: spacing.sm},
 });
 
 /** A row for a Card with no padding. With `onPress` it is a button that ends in a chevron, unless `trailing` replaces that. */
@@ -35,7 +36,7 @@ export function ListRow({
       style={[styles.row, isPadded && styles.padded]}
       {...containerProps}>
       {icon && <Icon name={icon} size={22} color={iconColor ?? color} />}
-      <Column gap="none" isFlexible>
+      <Column gap="none" isFlexible style={styles.text}>
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>

@@ -1,3 +1,5 @@
+import {spacing} from '@saaf/design-tokens';
+import {StyleSheet} from 'react-native';
 import {toneColors} from '../../styles/theme';
 import {Button} from './Button';
 import {Card} from './Card';
@@ -6,6 +8,9 @@ import {Column, Row} from './layout';
 import {Text} from './Text';
 
 const cardTones = {accent: 'selected', warning: 'warning', danger: 'danger'};
+
+// The button's touch target takes the place of the card's bottom padding.
+const styles = StyleSheet.create({action: {marginBottom: -spacing.md}});
 
 /**
  * An inline message about the screen's state.
@@ -27,7 +32,7 @@ export function Notice({tone = 'info', icon = 'info', title, message, action}) {
               {message}
             </Text>
           )}
-          {action && <Button variant="text" {...action} />}
+          {action && <Button variant="text" style={styles.action} {...action} />}
         </Column>
       </Row>
     </Card>

@@ -1,12 +1,16 @@
+import {sizes} from '@saaf/design-tokens';
+import {StyleSheet} from 'react-native';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
 
+const styles = StyleSheet.create({large: {minHeight: sizes.touchTarget}});
+
 /** @param {{action?: {label: string, onPress: () => void}}} props */
 export function SectionHeader({title, icon, action, variant = 'subheading'}) {
   return (
-    <Row>
+    <Row style={variant === 'subheading' && styles.large}>
       {icon && <Icon name={icon} size={18} />}
       <Text role="heading" variant={variant} isFlexible>
         {title}

@@ -48,13 +48,12 @@ export function LatestReports({query, reports}) {
   }
 
   return (
-    <Column>
+    <Column gap="none">
       <SectionHeader
         title={t('title')}
         action={reports.length > 0 ? seeAllAction : undefined}
       />
-      <StaleNotice query={query} />
-      {renderContent()}
+<Column><StaleNotice query={query} />{renderContent()}</Column>
     </Column>
   );
 }
