@@ -4,10 +4,35 @@ import {ProblemResponse} from './support/createFakeServer';
 import {buildUser, renderApp} from './support/renderApp';
 
 const position = {lat: 12.93, lon: 77.58};
-const nearCenter = {id: 'near', name: 'Near Center', lat: 12.931, lon: 77.58, phone: '+918000000001', smsNumber: '+919000000001'};
-const farCenter = {id: 'far', name: 'Far Center', lat: 13, lon: 77.6, phone: '+918000000002', smsNumber: '+919000000002'};
-const pendingAlert = {id: 'alert-1', status: 'pending', deliveryStatus: 'pending', helpCenter: nearCenter, ...position};
-const sentAlert = {...pendingAlert, status: 'sent', deliveryStatus: 'sent', sentAt: '2027-01-11T10:00:03+05:30'};
+const nearCenter = {
+  id: 'near',
+  name: 'Near Center',
+  lat: 12.931,
+  lon: 77.58,
+  phone: '+918000000001',
+  smsNumber: '+919000000001',
+};
+const farCenter = {
+  id: 'far',
+  name: 'Far Center',
+  lat: 13,
+  lon: 77.6,
+  phone: '+918000000002',
+  smsNumber: '+919000000002',
+};
+const pendingAlert = {
+  id: 'alert-1',
+  status: 'pending',
+  deliveryStatus: 'pending',
+  helpCenter: nearCenter,
+  ...position,
+};
+const sentAlert = {
+  ...pendingAlert,
+  status: 'sent',
+  deliveryStatus: 'sent',
+  sentAt: '2027-01-11T10:00:03+05:30',
+};
 
 const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
 
@@ -19,9 +44,16 @@ async function advanceSeconds(secondCount) {
 }
 
 async function openHome({handlers, state, ...options} = {}) {
-  const runtime = await renderApp({handlers: {listHelpCenters: {items: [farCenter, nearCenter]}, ...handlers}, state: {position, ...state}, ...options});
+  const runtime = await renderApp({
+    handlers: {listHelpCenters: {items: [farCenter, nearCenter]}, ...handlers},
+    state: {position, ...state},
+    ...options,
+  });
   await act(() => jest.advanceTimersByTimeAsync(0));
-  return {...runtime, getMessages: () => runtime.controls.getState().composedMessages};
+  return {
+    ...runtime,
+    getMessages: () => runtime.controls.getState().composedMessages,
+  };
 }
 
 async function raiseAlert(secondCount = 3) {
@@ -35,7 +67,9 @@ function refuseWith(status, code) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers({now: Date.parse('2027-01-11T10:00:00+05:30')}));
+beforeEach(() =>
+  jest.useFakeTimers({now: Date.parse('2027-01-11T10:00:00+05:30')}),
+);
 
 test('Cancel during the countdown sends nothing', async () => {
   const {server, getMessages} = await openHome();
@@ -47,8 +81,32 @@ test('Cancel during the countdown sends nothing', async () => {
   expect([...server.getRequests('createAlert'), ...getMessages()]).toEqual([]);
 });
 
+test('Cancel just before the countdown ends sends nothing', async () => {
+  const {server, getMessages} = await openHome();
+  await raiseAlert(2);
+  await act(() => jest.advanceTimersByTimeAsync(990));
+
+  pressButton('Cancel');
+  await advanceSeconds(5);
+
+  expect([...server.getRequests('createAlert'), ...getMessages()]).toEqual([]);
+});
+
+test('signed out, Cancel returns to Sign-in', async () => {
+  await openHome({user: null});
+  pressButton('Continue');
+  await raiseAlert(1);
+
+  pressButton('Cancel');
+  await advanceSeconds(5);
+
+  expect(screen.getByRole('button', {name: 'Send code'})).toBeOnTheScreen();
+});
+
 test('"Alert sent" appears only once the gateway has accepted the SMS', async () => {
-  const {server} = await openHome({handlers: {createAlert: pendingAlert, getAlert: pendingAlert}});
+  const {server} = await openHome({
+    handlers: {createAlert: pendingAlert, getAlert: pendingAlert},
+  });
   await raiseAlert(5);
   expect(screen.queryByText('Alert sent')).toBeNull();
 
@@ -59,17 +117,26 @@ test('"Alert sent" appears only once the gateway has accepted the SMS', async ()
 });
 
 test('the composer opens 15 s after the countdown if delivery is still pending', async () => {
-  const {getMessages} = await openHome({handlers: {createAlert: pendingAlert, getAlert: pendingAlert}});
+  const {getMessages} = await openHome({
+    handlers: {createAlert: pendingAlert, getAlert: pendingAlert},
+  });
   await raiseAlert(17);
   expect(getMessages()).toEqual([]);
 
   await advanceSeconds(1);
 
-  expect(getMessages()).toEqual([{to: nearCenter.smsNumber, body: 'SOS 12.93000,77.58000 acc 8m 2027-01-11 10:00'}]);
+  expect(getMessages()).toEqual([
+    {
+      to: nearCenter.smsNumber,
+      body: 'SOS 12.93000,77.58000 acc 8m 2027-01-11 10:00',
+    },
+  ]);
 });
 
 test('the composer opens at once on a 5xx response', async () => {
-  const {getMessages} = await openHome({handlers: {createAlert: refuseWith(500, 'internal')}});
+  const {getMessages} = await openHome({
+    handlers: {createAlert: refuseWith(500, 'internal')},
+  });
 
   await raiseAlert();
 
@@ -96,33 +163,52 @@ test('signed out, the composer opens with no request to the server', async () =>
 });
 
 test('when no fix arrives, the last one is sent, marked approximate', async () => {
-  const {store, server} = await openHome({state: {locationMode: 'no_fix'}, handlers: {createAlert: sentAlert}});
+  const {store, server} = await openHome({
+    state: {locationMode: 'no_fix'},
+    handlers: {createAlert: sentAlert},
+  });
   act(() => {
     store.dispatch(fixReceived({lat: 13, lon: 77.6, accuracyM: 20}));
   });
 
   await raiseAlert(6);
 
-  expect(server.getRequests('createAlert')).toMatchObject([{body: {lat: 13, lon: 77.6, isApproximate: true}}]);
+  expect(server.getRequests('createAlert')).toMatchObject([
+    {body: {lat: 13, lon: 77.6, isApproximate: true}},
+  ]);
 });
 
 test('with no fix ever, "location unknown" goes to the center nearest the home area', async () => {
-  const getSchedule = {area: {id: 'area-1', name: 'Hebbal', lat: 13, lon: 77.6}, days: []};
-  const {getMessages} = await openHome({user: buildUser({homeAreaId: 'area-1'}), state: {locationMode: 'off'}, handlers: {getSchedule}});
+  const getSchedule = {
+    area: {id: 'area-1', name: 'Hebbal', lat: 13, lon: 77.6},
+    days: [],
+  };
+  const {getMessages} = await openHome({
+    user: buildUser({homeAreaId: 'area-1'}),
+    state: {locationMode: 'off'},
+    handlers: {getSchedule},
+  });
 
   await raiseAlert();
 
-  expect(getMessages()).toEqual([{to: farCenter.smsNumber, body: 'SOS location unknown 2027-01-11 10:00'}]);
+  expect(getMessages()).toEqual([
+    {to: farCenter.smsNumber, body: 'SOS location unknown 2027-01-11 10:00'},
+  ]);
 });
 
 test('with no fix and no home area, the alert goes to the center that the user picks', async () => {
-  const {server} = await openHome({state: {locationMode: 'off'}, handlers: {createAlert: sentAlert}});
+  const {server} = await openHome({
+    state: {locationMode: 'off'},
+    handlers: {createAlert: sentAlert},
+  });
   await raiseAlert();
 
   pressButton(/Far Center/);
   await advanceSeconds(1);
 
-  expect(server.getRequests('createAlert')[0].body).toEqual({helpCenterId: 'far'});
+  expect(server.getRequests('createAlert')[0].body).toEqual({
+    helpCenterId: 'far',
+  });
 });
 
 test('a phone that cannot send SMS is told that nothing was sent', async () => {

@@ -1,7 +1,10 @@
 import {getButton, getVisibleText, openTab} from '../support/appFlows';
 import {expect, test} from '../support/fixtures';
 
-test('a language chosen offline reaches the profile after reconnecting', async ({city, openPhone}) => {
+test('a language chosen offline reaches the profile after reconnecting', async ({
+  city,
+  openPhone,
+}) => {
   const phone = await openPhone({session: city.citizen});
   await phone.setOffline();
   await openTab(phone.page, 'Me');
@@ -10,7 +13,9 @@ test('a language chosen offline reaches the profile after reconnecting', async (
   await phone.page.getByRole('radio', {name: 'हिन्दी'}).click();
   await phone.setOffline(false);
 
-  await expect.poll(() => city.citizen.api.getMe()).toMatchObject({language: 'hi'});
+  await expect
+    .poll(() => city.citizen.api.getMe())
+    .toMatchObject({language: 'hi'});
 });
 
 test('a saved name appears in the greeting', async ({city, openPhone}) => {
@@ -29,19 +34,28 @@ test('tapping a notification opens its report', async ({city, openPhone}) => {
   const report = await city.addReport();
   const phone = await openPhone({session: city.citizen});
   await city.assignReport(report);
-  await expect.poll(() => phone.getNotifications()).toMatchObject([{title: 'Report assigned'}]);
+  await expect
+    .poll(() => phone.getNotifications())
+    .toMatchObject([{title: 'Report assigned'}]);
 
   await phone.tapNotification((await phone.getNotifications())[0]);
 
-  await expect(phone.page.getByRole('heading', {name: report.reference})).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', {name: report.reference}),
+  ).toBeVisible();
 });
 
-test('Delete my data revokes the token and returns to Sign-in', async ({city, openPhone}) => {
+test('Delete my data revokes the token and returns to Sign-in', async ({
+  city,
+  openPhone,
+}) => {
   const {page} = await openPhone({session: city.citizen});
   await openTab(page, 'Me');
   await getButton(page, 'About & sources').click();
   await getButton(page, 'Delete my data').click();
-  await expect(page.getByRole('heading', {name: 'Delete my data'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Delete my data'}),
+  ).toBeVisible();
 
   await getButton(page, 'Delete my data').last().click();
   await getButton(page, 'Yes, delete').click();

@@ -10,14 +10,22 @@ async function openList(page) {
 async function openFacilityLink({city, openPhone}, facility) {
   const phone = await openPhone({session: city.citizen, position: city.center});
   await phone.openLink(`saaf://facilities/${facility.id}`);
-  await expect(phone.page.getByRole('heading', {name: facility.name})).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', {name: facility.name}),
+  ).toBeVisible();
   return phone;
 }
 
-test('the wheelchair filter hides other facilities', async ({city, openPhone}) => {
+test('the wheelchair filter hides other facilities', async ({
+  city,
+  openPhone,
+}) => {
   await city.addFacility({name: 'Steps Toilet'});
   await city.addFacility({name: 'Ramp Toilet', accessibility: ['wheelchair']});
-  const {page} = await openPhone({session: city.citizen, position: city.center});
+  const {page} = await openPhone({
+    session: city.citizen,
+    position: city.center,
+  });
   await openList(page);
   await expect(getButton(page, /^Steps Toilet/)).toBeVisible();
 
@@ -27,7 +35,10 @@ test('the wheelchair filter hides other facilities', async ({city, openPhone}) =
   await expect(getButton(page, /^Steps Toilet/)).toBeHidden();
 });
 
-test('after a restart offline, the cached list has distances from the new position', async ({city, openPhone}) => {
+test('after a restart offline, the cached list has distances from the new position', async ({
+  city,
+  openPhone,
+}) => {
   await city.addFacility({name: 'Lake Toilet', ...moveNorth(city.center, 500)});
   const phone = await openPhone({session: city.citizen, position: city.center});
   await openList(phone.page);
@@ -41,16 +52,24 @@ test('after a restart offline, the cached list has distances from the new positi
   await expect(getButton(phone.page, /^Lake Toilet/)).toContainText('200 m');
 });
 
-test('Directions hands the position to the map app', async ({city, openPhone}) => {
+test('Directions hands the position to the map app', async ({
+  city,
+  openPhone,
+}) => {
   const facility = await city.addFacility();
   const phone = await openFacilityLink({city, openPhone}, facility);
 
   await getButton(phone.page, 'Directions').click();
 
-  expect(await phone.getOpenedLinks()).toEqual([`geo:${facility.lat},${facility.lon}`]);
+  expect(await phone.getOpenedLinks()).toEqual([
+    `geo:${facility.lat},${facility.lon}`,
+  ]);
 });
 
-test('a rating made offline arrives with its comment and photo', async ({city, openPhone}) => {
+test('a rating made offline arrives with its comment and photo', async ({
+  city,
+  openPhone,
+}) => {
   const facility = await city.addFacility();
   const phone = await openFacilityLink({city, openPhone}, facility);
   const {page} = phone;
@@ -66,11 +85,18 @@ test('a rating made offline arrives with its comment and photo', async ({city, o
   await phone.setOffline(false);
 
   await expect(getVisibleText(page, '1 rating')).toBeVisible();
-  const {comments} = await city.citizen.api.getFacility({path: {id: facility.id}});
-  expect(comments).toMatchObject([{stars: 5, comment: 'पानी और साबुन है', photoUrls: [expect.any(String)]}]);
+  const {comments} = await city.citizen.api.getFacility({
+    path: {id: facility.id},
+  });
+  expect(comments).toMatchObject([
+    {stars: 5, comment: 'पानी और साबुन है', photoUrls: [expect.any(String)]},
+  ]);
 });
 
-test('a queued rating of a deleted facility says that it was removed', async ({city, openPhone}) => {
+test('a queued rating of a deleted facility says that it was removed', async ({
+  city,
+  openPhone,
+}) => {
   const facility = await city.addFacility();
   const phone = await openFacilityLink({city, openPhone}, facility);
   const {page} = phone;
@@ -86,12 +112,17 @@ test('a queued rating of a deleted facility says that it was removed', async ({c
   await openTab(page, 'Me');
   await getButton(page, /1$/).click();
 
-  await expect(getVisibleText(page, 'This facility has been removed.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'This facility has been removed.'),
+  ).toBeVisible();
 });
 
 test('a flagged comment is marked as flagged', async ({city, openPhone}) => {
   const facility = await city.addFacility();
-  await city.worker.api.rateFacility({path: {id: facility.id}, body: {stars: 1, comment: 'Call me for loans'}});
+  await city.worker.api.rateFacility({
+    path: {id: facility.id},
+    body: {stars: 1, comment: 'Call me for loans'},
+  });
   const {page} = await openFacilityLink({city, openPhone}, facility);
 
   await getButton(page, 'Flag this comment').click();

@@ -1,4 +1,4 @@
-import {getButton} from '../support/appFlows';
+import {getButton, getVisibleText} from '../support/appFlows';
 import {captureVariants, openCapturePhone} from '../support/capturePhone';
 import {createEmailAddress} from '../support/city';
 import {expect, test} from '../support/fixtures';
@@ -11,7 +11,8 @@ for (const variant of Object.keys(captureVariants)) {
 
   test.describe(variant, () => {
     test('Onboarding and sign-in', async ({server, openPhone}) => {
-      const {phone, page, t, press, pressRow, openTab, capture} = await openCapturePhone(openPhone, variant);
+      const {phone, page, t, press, pressRow, openTab, capture} =
+        await openCapturePhone(openPhone, variant);
       const destination = createEmailAddress('citizen');
 
       await capture('onboarding', 'common:display.chooseLanguage');
@@ -22,7 +23,9 @@ for (const variant of Object.keys(captureVariants)) {
       await press('signIn:sendCode');
       await page.getByLabel(t('signIn:code.label')).fill('000000');
       await capture('sign-in-code-incorrect', 'errors:codes.otp_incorrect');
-      await page.getByLabel(t('signIn:code.label')).fill(await server.readCode(destination));
+      await page
+        .getByLabel(t('signIn:code.label'))
+        .fill(await server.readCode(destination));
       await capture('home-empty', 'areas:title');
       await openTab('schedule');
       await capture('schedule-no-area', 'areas:title');
@@ -36,7 +39,8 @@ for (const variant of Object.keys(captureVariants)) {
     });
 
     test('Home, Schedule and Me', async ({server, openPhone}) => {
-      const {phone, press, pressRow, openTab, capture} = await openSeededCitizen({server, openPhone});
+      const {phone, press, pressRow, openTab, capture} =
+        await openSeededCitizen({server, openPhone});
 
       await capture('home', 'schedule:nextCollection');
       await phone.setOffline();
@@ -65,16 +69,27 @@ for (const variant of Object.keys(captureVariants)) {
     });
 
     test('Facilities', async ({server, openPhone}) => {
-      const {phone, page, t, press, choose, openTab, capture} = await openSeededCitizen({server, openPhone});
+      const {phone, page, t, press, choose, openTab, capture, save} =
+        await openSeededCitizen({server, openPhone});
 
       await openTab('facilities');
-      await expect(page.getByRole('group', {name: t('facilities:mapLabel')}).getByRole('button').first()).toBeAttached();
+      await expect(
+        page
+          .getByRole('group', {name: t('facilities:mapLabel')})
+          .getByRole('button')
+          .first(),
+      ).toBeAttached();
       await capture('facilities-map', 'facilities:filters.toilet');
       await choose('facilities:views.list');
       await capture('facilities-list', 'facilities:filters.toilet');
-      await getButton(page, new RegExp(t('facilities:types.toilet'))).first().click();
+      await getButton(page, new RegExp(t('facilities:types.toilet')))
+        .first()
+        .click();
       await capture('facility', 'facilities:detail.rate');
-      await capture('facility-comments', 'facilities:comments.title');
+      await getButton(page, t('facilities:comments.flag'))
+        .nth(2)
+        .scrollIntoViewIfNeeded();
+      await save('facility-comments');
       await press('facilities:detail.rate');
       await press('media:camera');
       await choose('facilities:rating.stars.4');
@@ -88,20 +103,31 @@ for (const variant of Object.keys(captureVariants)) {
 
     test('Denied permissions', async ({server, openPhone}) => {
       const permissions = {location: 'blocked', notifications: 'blocked'};
-      const {openTab, capture} = await openSeededCitizen({server, openPhone}, {permissions});
+      const {openTab, capture} = await openSeededCitizen(
+        {server, openPhone},
+        {permissions},
+      );
 
       await openTab('facilities');
       await capture('facilities-location-denied', 'facilities:locationDenied');
       await openTab('schedule');
-      await capture('schedule-notifications-denied', 'schedule:reminders.deniedTitle');
+      await capture(
+        'schedule-notifications-denied',
+        'schedule:reminders.deniedTitle',
+      );
     });
 
     test('Emergency', async ({server, openPhone}) => {
       const session = await server.signIn(createEmailAddress('citizen'));
-      const {phone, page, t, press, capture, save} = await openCapturePhone(openPhone, variant, {session});
+      const {phone, page, t, press, capture, save} = await openCapturePhone(
+        openPhone,
+        variant,
+        {session},
+      );
 
       await expect(getButton(page, t('reports:empty.action'))).toBeAttached();
       await press('emergency:title');
+      await expect(getVisibleText(page, '2')).toBeVisible();
       await save('emergency-countdown');
       await capture('emergency-sent', 'emergency:outcomes.sent.title');
       await press('common:actions.back');
@@ -111,12 +137,18 @@ for (const variant of Object.keys(captureVariants)) {
     });
 
     test('Emergency with no position and no SMS', async ({openPhone}) => {
-      const {page, press, capture} = await openCapturePhone(openPhone, variant, {locationMode: 'off', canSendSms: false});
+      const {page, press, capture} = await openCapturePhone(
+        openPhone,
+        variant,
+        {locationMode: 'off', canSendSms: false},
+      );
 
       await press('common:actions.continue');
       await press('emergency:title');
       await capture('emergency-choose-center', 'emergency:choose.message');
-      await getButton(page, /\+91/).first().click();
+      await getButton(page, /Help Center/)
+        .first()
+        .click();
       await capture('emergency-failed', 'emergency:outcomes.failed.title');
     });
   });

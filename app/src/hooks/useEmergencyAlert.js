@@ -18,11 +18,11 @@ export const countdownDurationMs = 3000;
 const fixTimeoutMs = 3000;
 
 /**
- * Runs an emergency alert from the countdown to its result. Unmounting before `phase` is
- * `sending` cancels it. In the phase `choosing`, pass one of `helpCenters` to `sendToCenter`.
+ * Runs an emergency alert from the countdown to its result. `isCancelled` stops it until
+ * `phase` is `sending`. In the phase `choosing`, pass one of `helpCenters` to `sendToCenter`.
  * @returns {{phase: 'countdown' | 'choosing' | 'sending' | 'finished', seconds: number, target: object, result: ?object, helpCenters: object[], sendToCenter: Function}}
  */
-export function useEmergencyAlert() {
+export function useEmergencyAlert({isCancelled}) {
   const {sms, haptics} = useDevice();
   const {apiClient} = useRuntime();
   const {getDate, getTimeOfDay} = useFormat();
@@ -42,6 +42,7 @@ export function useEmergencyAlert() {
   );
   const isDue =
     !attempt &&
+    !isCancelled &&
     seconds === 0 &&
     (positionStatus !== 'locating' || hasFixTimedOut);
   const needsChoice = !target.center && helpCenters.length > 0;

@@ -8,7 +8,7 @@ import {useSelector} from 'react-redux';
 import {useTheme} from 'styled-components/native';
 import {SignedInServices} from '../components/session/SignedInServices';
 import {selectIsOnboarded} from '../store/preferencesSlice';
-import {selectIsSignedIn} from '../store/sessionSlice';
+import {selectIsSignedIn, selectUser} from '../store/sessionSlice';
 import {MainTabs} from './MainTabs';
 import {detailScreens, onboardingScreens, signInScreens} from './routes';
 import {ScreenStack} from './ScreenStack';
@@ -23,9 +23,10 @@ export function RootNavigator() {
   const [routeNames, setRouteNames] = useState([]);
   const isOnboarded = useSelector(selectIsOnboarded);
   const isSignedIn = useSelector(selectIsSignedIn);
+  const userId = useSelector(state => selectUser(state)?.id);
   const signedOutScreens = isOnboarded ? signInScreens : onboardingScreens;
   const updateRouteNames = () =>
-    setRouteNames(navigationRef.getRootState().routeNames);
+    setRouteNames(navigationRef.getRootState()?.routeNames ?? []);
 
   useDeepLinks(navigationRef, routeNames.includes('Tabs'));
 
@@ -40,7 +41,11 @@ export function RootNavigator() {
       onReady={updateRouteNames}
       onStateChange={updateRouteNames}>
       {isSignedIn && <SignedInServices />}
-      <ScreenStack screens={isSignedIn ? signedInScreens : signedOutScreens} />
+      {/* The key unmounts a user's screens at sign-out, before a transition can render them with no user. */}
+      <ScreenStack
+        key={userId}
+        screens={isSignedIn ? signedInScreens : signedOutScreens}
+      />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import {getDistanceMeters} from './geo';
 import {getRegionAround} from './mapRegion';
 
-const neighborhoodRadiusMeters = 650;
+const neighborhoodRadiusMeters = 450;
 const minClusterMarginMeters = 10;
 const clusterMarginRatio = 0.25;
 

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    flexShrink: 1,
+    maxWidth: '100%',
   },
 });
 

@@ -40,7 +40,11 @@ export function ListRow({
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle && typeof subtitle === 'string' ? (
+          <Text variant="secondary">{subtitle}</Text>
+        ) : (
+          subtitle || null
+        )}
       </Column>
       {trailing === undefined && isPressable ? (
         <Icon name="chevron-right" size={20} color="textSecondary" />

@@ -32,7 +32,9 @@ export function Notice({tone = 'info', icon = 'info', title, message, action}) {
               {message}
             </Text>
           )}
-          {action && <Button variant="text" style={styles.action} {...action} />}
+          {action && (
+            <Button variant="text" style={styles.action} {...action} />
+          )}
         </Column>
       </Row>
     </Card>

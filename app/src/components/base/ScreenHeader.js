@@ -6,13 +6,14 @@ import {
 import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {IconButton} from './IconButton';
 import {Column, Row} from './layout';
 import {Text} from './Text';
 
 const Bar = styled(Row)`
   min-height: 60px;
-  padding: ${spacing.xs}px ${spacing.lg}px ${spacing.xs}px
+  padding: ${spacing.xs}px ${spacing.lg}px ${spacing.sm}px
     ${({$hasBackButton}) => ($hasBackButton ? spacing.xs : spacing.lg)}px;
 `;
 
@@ -21,6 +22,7 @@ export function ScreenHeader({title, subtitle, headerRight}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
+  const rootVariant = useIsCompact() ? 'heading' : 'title';
   const hasBackButton = useNavigationState(
     state => state.routes[0].key !== route.key,
   );
@@ -37,12 +39,14 @@ export function ScreenHeader({title, subtitle, headerRight}) {
       <Column gap="none" isFlexible>
         <Text
           role="heading"
-          variant={hasBackButton ? 'subheading' : 'title'}
+          variant={hasBackButton ? 'subheading' : rootVariant}
           numberOfLines={2}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="secondary">{subtitle}</Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
         ) : (
           subtitle
         )}

@@ -7,13 +7,14 @@ const secondaryVariants = ['secondary', 'caption'];
 
 /**
  * All text in the app. `variant` is defined in styles/typography.js and `color` is a token name.
- * With `isFlexible` it fills the free space of a Row.
+ * With `isFlexible` it fills the free space of a Row. With `isFixedSize` it ignores both text scales.
  */
 export function Text({
   variant = 'body',
   color = secondaryVariants.includes(variant) ? 'textSecondary' : 'textPrimary',
   align,
   isFlexible = false,
+  isFixedSize = false,
   style,
   children,
   ...textProps
@@ -21,7 +22,7 @@ export function Text({
   const {colors, textScale} = useTheme();
   const text = Children.toArray(children).join('');
   const textStyle = {
-    ...getFontStyle({variant, text, textScale}),
+    ...getFontStyle({variant, text, textScale: isFixedSize ? 1 : textScale}),
     ...(isFlexible ? {flex: 1} : {flexShrink: 1}),
     color: colors[color],
     textAlign: align,
@@ -29,6 +30,7 @@ export function Text({
 
   return (
     <NativeText
+      allowFontScaling={!isFixedSize}
       maxFontSizeMultiplier={maxSystemFontScale}
       style={[textStyle, style]}
       {...textProps}>

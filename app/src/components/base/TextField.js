@@ -2,6 +2,7 @@ import {radii, sizes, spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getColor} from '../../styles/theme';
 import {getFontStyle, maxSystemFontScale} from '../../styles/typography';
 import {Icon} from './Icon';
@@ -30,8 +31,10 @@ const Frame = styled(Row)`
 
 /** The message of an invalid field, announced when it appears. */
 export function FieldError({message}) {
+  useAnnouncement(message);
+
   return (
-    <Row role="alert" aria-live="polite">
+    <Row role="alert">
       <Icon name="circle-alert" size={16} color="textDanger" />
       <Text variant="secondary" color="textDanger">
         {message}

@@ -7,7 +7,7 @@ const sparklePath =
   'M22 12c1.2 8.4 5.6 12.8 14 14-8.4 1.2-12.8 5.6-14 14-1.2-8.4-5.6-12.8-14-14 8.4-1.2 12.8-5.6 14-14z M35 7c.5 3.6 2.4 5.5 6 6-3.6.5-5.5 2.4-6 6-.5-3.6-2.4-5.5-6-6 3.6-.5 5.5-2.4 6-6z';
 
 /** The app's mark and name. */
-export function Logo({isLarge = false}) {
+export function Logo({isLarge = false, hasName = true}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const size = isLarge ? 52 : 36;
@@ -18,7 +18,11 @@ export function Logo({isLarge = false}) {
         <Rect width={48} height={48} rx={14} fill={colors.accent} />
         <Path d={sparklePath} fill={colors.textOnAccent} />
       </Svg>
-      <Text variant={isLarge ? 'display' : 'title'}>{t('appName')}</Text>
+      {hasName && (
+        <Text variant={isLarge ? 'display' : 'title'} isFixedSize>
+          {t('appName')}
+        </Text>
+      )}
     </Row>
   );
 }

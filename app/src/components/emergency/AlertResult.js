@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDevice} from '../../hooks/useDevice';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useLinks} from '../../hooks/useLinks';
 import {useLiveAlert} from '../../hooks/useLiveAlert';
 import {selectConfig} from '../../store/citySlice';
+import {toneColors} from '../../styles/theme';
 import {
   Button,
   Column,
@@ -69,6 +71,7 @@ function ReopenComposerButton({message}) {
 export function AlertResult({result, target}) {
   const {t} = useTranslation('emergency');
   const {openDialer} = useLinks();
+  const isCompact = useIsCompact();
   const {emergencyNumber} = useSelector(selectConfig);
   const alert = useLiveAlert(result.alertId) ?? result.alert;
   const outcome = getCurrentOutcome(result.outcome, alert);
@@ -95,9 +98,13 @@ export function AlertResult({result, target}) {
 
   return (
     <Screen title={t('title')} footer={callButtons}>
-      <Emblem {...outcomeEmblems[outcome]} />
+      {!isCompact && <Emblem {...outcomeEmblems[outcome]} />}
       <Column gap="xs">
-        <Text role="heading" variant="title" align="center">
+        <Text
+          role="heading"
+          variant="title"
+          color={toneColors[outcomeEmblems[outcome].tone]}
+          align="center">
           {title}
         </Text>
         <Text color="textSecondary" align="center">

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {Text} from '../base';
 
@@ -65,7 +66,12 @@ export function CountdownRings({seconds, totalSeconds}) {
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const size = Math.min(maxSize, width * 0.75, height * 0.32);
+  const isCompact = useIsCompact();
+  const size = Math.min(
+    maxSize,
+    width * 0.75,
+    height * (isCompact ? 0.26 : 0.34),
+  );
 
   return (
     <View style={[styles.rings, {width: size, height: size}]}>
@@ -97,7 +103,7 @@ export function CountdownRings({seconds, totalSeconds}) {
         <Text
           variant="display"
           color="textOnDanger"
-          allowFontScaling={false}
+          isFixedSize
           style={{fontSize: size * 0.32, lineHeight: size * 0.42}}>
           {seconds}
         </Text>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Card, Column, Icon, Row, Text} from '../base';
 
 const maxFontScale = 1.2;
@@ -8,6 +9,7 @@ const maxFontScale = 1.2;
 export function EmergencyButton() {
   const {t} = useTranslation('emergency');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
 
   return (
     <Card
@@ -25,12 +27,14 @@ export function EmergencyButton() {
             maxFontSizeMultiplier={maxFontScale}>
             {t('title')}
           </Text>
-          <Text
-            variant="secondary"
-            color="textOnDanger"
-            maxFontSizeMultiplier={maxFontScale}>
-            {t('subtitle')}
-          </Text>
+          {!isCompact && (
+            <Text
+              variant="secondary"
+              color="textOnDanger"
+              maxFontSizeMultiplier={maxFontScale}>
+              {t('subtitle')}
+            </Text>
+          )}
         </Column>
         <Icon name="chevron-right" color="textOnDanger" />
       </Row>

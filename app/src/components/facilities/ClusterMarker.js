@@ -19,7 +19,7 @@ const Disc = styled.View`
 export function ClusterMarker({count}) {
   return (
     <Disc>
-      <Text variant="label" color="textOnAccent" allowFontScaling={false}>
+      <Text variant="label" color="textOnAccent" isFixedSize>
         {count}
       </Text>
     </Disc>

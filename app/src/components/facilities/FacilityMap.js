@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {spacing} from '@saaf/design-tokens';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useDevice} from '../../hooks/useDevice';
 import {useGetFacilityMapQuery} from '../../store/facilitiesApi';
@@ -12,6 +12,7 @@ import {
   getNeighborhoodRegion,
   getRegionBounds,
 } from '../../utils/mapViewport';
+import {mergeOverlappingMarkers} from '../../utils/markerClusters';
 import {IconButton, MapPin} from '../base';
 import {ClusterMarker} from './ClusterMarker';
 import {statusStyles, typeIcons} from './facilityStyles';
@@ -75,14 +76,18 @@ export function FacilityMap({
   const {MapView} = useDevice().map;
   const mapRef = useRef(null);
   const lastCenter = useRef(initialCenter);
-  const [bounds, setBounds] = useState(null);
+  const {width} = useWindowDimensions();
+  const [region, setRegion] = useState(null);
   const {data, isError} = useGetFacilityMapQuery(
-    bounds ? {filters, bounds} : skipToken,
+    region ? {filters, bounds: getRegionBounds(region)} : skipToken,
   );
   const {facilities, clusters} = isError
     ? {facilities: listedFacilities, clusters: []}
     : (data ?? {facilities: [], clusters: []});
-  const showRegion = region => mapRef.current.animateToRegion(region);
+  const markers = region
+    ? mergeOverlappingMarkers([...clusters, ...facilities], region, width)
+    : [];
+  const showRegion = newRegion => mapRef.current.animateToRegion(newRegion);
 
   useEffect(() => {
     if (
@@ -104,15 +109,12 @@ export function FacilityMap({
         initialRegion={getNeighborhoodRegion(initialCenter)}
         isHighContrast={isHighContrast}
         userPosition={position ?? undefined}
-        markers={[
-          ...facilities.map(facility =>
-            createFacilityMarker(facility, t, onOpen),
-          ),
-          ...clusters.map(cluster =>
-            createClusterMarker(cluster, t, showRegion),
-          ),
-        ]}
-        onRegionChange={region => setBounds(getRegionBounds(region))}
+        markers={markers.map(marker =>
+          marker.count
+            ? createClusterMarker(marker, t, showRegion)
+            : createFacilityMarker(marker, t, onOpen),
+        )}
+        onRegionChange={setRegion}
       />
       {position && (
         <IconButton

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Card, Column, Icon, IconTile, Row, Text} from '../base';
 import {CleanlinessBadge} from './CleanlinessBadge';
 import {featureIcons, typeIcons} from './facilityStyles';
@@ -12,16 +13,21 @@ export const FacilityRow = memo(function FacilityRowContent({
 }) {
   const {t} = useTranslation('facilities');
   const {formatDistance} = useFormat();
+  const isCompact = useIsCompact();
   const {name, type, hours, distanceMeters, cleanlinessStatus, accessibility} =
     facility;
 
   return (
     <Card padding="md" onPress={() => onOpen(facility)}>
       <Row gap="md">
-        <IconTile name={typeIcons[type]} />
+        {isCompact ? (
+          <Icon name={typeIcons[type]} />
+        ) : (
+          <IconTile name={typeIcons[type]} />
+        )}
         <Column gap="xs" isFlexible>
           <Row align="baseline">
-            <Text variant="bodyStrong" isFlexible numberOfLines={2}>
+            <Text variant="bodyStrong" isFlexible numberOfLines={3}>
               {name}
             </Text>
             {distanceMeters !== undefined && (

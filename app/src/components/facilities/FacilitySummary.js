@@ -1,10 +1,24 @@
+import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {getDistanceMeters} from '../../utils/geo';
-import {Card, Column, IconTile, ListGroup, ListRow, Row, Text} from '../base';
+import {
+  Badge,
+  Card,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Row,
+  Text,
+} from '../base';
 import {CleanlinessBadge} from './CleanlinessBadge';
 import {featureIcons, typeIcons} from './facilityStyles';
 import {Stars} from './Stars';
+
+const styles = StyleSheet.create({features: {marginTop: spacing.xs}});
 
 function RatingSummary({
   facility: {avgRating, ratingCount, cleanlinessStatus},
@@ -35,10 +49,28 @@ function RatingSummary({
   );
 }
 
+function FeatureBadges({features}) {
+  const {t} = useTranslation('facilities');
+
+  return (
+    <Row gap="xs" isWrapping style={styles.features}>
+      {features.map(feature => (
+        <Badge
+          key={feature}
+          tone="info"
+          icon={featureIcons[feature]}
+          label={t(`features.${feature}`)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 /** A facility's name, distance from `position`, rating, hours and accessibility. */
 export function FacilitySummary({facility, position}) {
   const {t} = useTranslation('facilities');
   const {formatDistance} = useFormat();
+  const isCompact = useIsCompact();
   const {name, type, zoneName, hours, accessibility} = facility;
   const distanceText =
     position &&
@@ -49,7 +81,7 @@ export function FacilitySummary({facility, position}) {
   return (
     <>
       <Row gap="md">
-        <IconTile name={typeIcons[type]} size={56} />
+        {!isCompact && <IconTile name={typeIcons[type]} size={56} />}
         <Column gap="none" isFlexible>
           <Text role="heading" variant="heading">
             {name}
@@ -66,21 +98,17 @@ export function FacilitySummary({facility, position}) {
           title={t('detail.hours')}
           subtitle={hours || t('detail.hoursUnknown')}
         />
-        {accessibility.map(feature => (
-          <ListRow
-            key={feature}
-            icon={featureIcons[feature]}
-            iconColor="info"
-            title={t(`features.${feature}`)}
-          />
-        ))}
-        {accessibility.length === 0 && (
-          <ListRow
-            icon="accessibility"
-            title={t('detail.accessibility')}
-            subtitle={t('detail.noFeatures')}
-          />
-        )}
+        <ListRow
+          icon="accessibility"
+          title={t('detail.accessibility')}
+          subtitle={
+            accessibility.length > 0 ? (
+              <FeatureBadges features={accessibility} />
+            ) : (
+              t('detail.noFeatures')
+            )
+          }
+        />
       </ListGroup>
     </>
   );

@@ -53,7 +53,10 @@ export function LatestReports({query, reports}) {
         title={t('title')}
         action={reports.length > 0 ? seeAllAction : undefined}
       />
-<Column><StaleNotice query={query} />{renderContent()}</Column>
+      <Column>
+        <StaleNotice query={query} />
+        {renderContent()}
+      </Column>
     </Column>
   );
 }

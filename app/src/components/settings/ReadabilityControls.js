@@ -1,7 +1,7 @@
 import {textScales} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
-import {ThemeProvider} from 'styled-components/native';
 import {useDisplaySettings} from '../../hooks/useDisplaySettings';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {ChoiceTile, Column, ListRow, Row, SwitchRow, Text} from '../base';
 
 const sampleVariants = {
@@ -10,34 +10,26 @@ const sampleVariants = {
   largest: 'title',
 };
 
-function removeTextScale(theme) {
-  return {...theme, textScale: textScales.standard};
-}
-
 /** The high-contrast switch and the text-size choice. Both apply at once. */
 export function ReadabilityControls({isPadded}) {
   const {t} = useTranslation();
   const [{highContrast, textSize}, changeSettings] = useDisplaySettings();
+  const isCompact = useIsCompact();
 
   const sizeOptions = (
-    <ThemeProvider theme={removeTextScale}>
-      <Row role="radiogroup" aria-label={t('display.textSize')} gap="xs">
-        {Object.keys(textScales).map(size => (
-          <ChoiceTile
-            key={size}
-            label={t(`display.textSizes.${size}`)}
-            isSelected={size === textSize}
-            onPress={() => changeSettings({textSize: size})}>
-            <Text
-              variant={sampleVariants[size]}
-              align="center"
-              allowFontScaling={false}>
-              {t('display.textSample')}
-            </Text>
-          </ChoiceTile>
-        ))}
-      </Row>
-    </ThemeProvider>
+    <Row role="radiogroup" aria-label={t('display.textSize')} gap="xs">
+      {Object.keys(textScales).map(size => (
+        <ChoiceTile
+          key={size}
+          label={t(`display.textSizes.${size}`)}
+          isSelected={size === textSize}
+          onPress={() => changeSettings({textSize: size})}>
+          <Text variant={sampleVariants[size]} align="center" isFixedSize>
+            {t('display.textSample')}
+          </Text>
+        </ChoiceTile>
+      ))}
+    </Row>
   );
 
   return (
@@ -53,7 +45,7 @@ export function ReadabilityControls({isPadded}) {
         icon="a-large-small"
         title={t('display.textSize')}
         isPadded={isPadded}
-        trailing={sizeOptions}
+        {...(isCompact ? {subtitle: sizeOptions} : {trailing: sizeOptions})}
       />
     </Column>
   );

@@ -12,11 +12,18 @@ const dashboardCodes = [
   'invalid_polygon',
   'not_degrees',
 ];
-const isAppCode = code => !dashboardCodes.includes(code) && !code.startsWith('file_');
+const isAppCode = code =>
+  !dashboardCodes.includes(code) && !code.startsWith('file_');
 
 function flattenTexts(node, prefix = '') {
   return Object.entries(node).reduce(
-    (texts, [name, value]) => Object.assign(texts, typeof value === 'string' ? {[prefix + name]: value} : flattenTexts(value, `${prefix}${name}.`)),
+    (texts, [name, value]) =>
+      Object.assign(
+        texts,
+        typeof value === 'string'
+          ? {[prefix + name]: value}
+          : flattenTexts(value, `${prefix}${name}.`),
+      ),
     {},
   );
 }
@@ -44,11 +51,17 @@ describe.each(Object.keys(resources))('%s', language => {
   });
 
   test('has no empty text', () => {
-    expect(Object.keys(texts).filter(key => texts[key].trim() === '')).toEqual([]);
+    expect(Object.keys(texts).filter(key => texts[key].trim() === '')).toEqual(
+      [],
+    );
   });
 
   test('uses the placeholders of English', () => {
-    const actual = Object.keys(texts).filter(key => listPlaceholders(key, texts[key]) !== listPlaceholders(key, englishTexts[key] ?? ''));
+    const actual = Object.keys(texts).filter(
+      key =>
+        listPlaceholders(key, texts[key]) !==
+        listPlaceholders(key, englishTexts[key] ?? ''),
+    );
 
     expect(actual).toEqual([]);
   });
@@ -68,7 +81,9 @@ test.each([
   ['schedule.wasteTypes.*', enums.WasteType],
   ['me.roles.*', enums.Role],
 ])('%s covers every value in the API contract', (keyPattern, values) => {
-  const missingKeys = values.map(value => keyPattern.replace('*', value)).filter(key => !(key in englishTexts));
+  const missingKeys = values
+    .map(value => keyPattern.replace('*', value))
+    .filter(key => !(key in englishTexts));
 
   expect(missingKeys).toEqual([]);
 });

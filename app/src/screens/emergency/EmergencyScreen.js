@@ -13,6 +13,7 @@ import {
   countdownDurationMs,
   useEmergencyAlert,
 } from '../../hooks/useEmergencyAlert';
+import {useIsCompact} from '../../hooks/useIsCompact';
 
 const styles = StyleSheet.create({
   progress: {flexGrow: 1},
@@ -42,6 +43,7 @@ function CenterChoice({helpCenters, onChoose}) {
 
 function AlertProgress({seconds, center, onCancel}) {
   const {t} = useTranslation('emergency');
+  const isCompact = useIsCompact();
 
   useAnnouncement(
     seconds > 0 ? t('countdown.announcement', {seconds}) : t('countdown.title'),
@@ -65,7 +67,10 @@ function AlertProgress({seconds, center, onCancel}) {
     <Screen footer={actions}>
       <Column gap="lg" justify="center" style={styles.progress}>
         <Column gap="xs">
-          <Text role="heading" variant="title" align="center">
+          <Text
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            align="center">
             {t('countdown.title')}
           </Text>
           <Text variant="secondary" align="center">
@@ -84,19 +89,25 @@ function AlertProgress({seconds, center, onCancel}) {
 
 /** An expired session removes the screens below this one. The alert goes on, with Sign-in to return to. */
 function useSignInAsBackRoute(navigation, route) {
-  const isOnlyRoute = useNavigationState(state => state.routes.length === 1);
+  const isFirstRoute = useNavigationState(
+    state => state.routes[0].key === route.key,
+  );
 
   useEffect(() => {
-    if (isOnlyRoute) {
+    if (isFirstRoute) {
       navigation.reset({index: 1, routes: [{name: 'SignIn'}, route]});
     }
-  }, [isOnlyRoute, navigation, route]);
+  }, [isFirstRoute, navigation, route]);
 }
 
 /** Counts down, sends the alert, and shows the result. It works offline and signed out. */
 export function EmergencyScreen({navigation, route}) {
+  // The screen stays mounted during its closing animation, in which the countdown could end.
+  const isCancelled = useNavigationState(
+    state => !state.routes.some(({key}) => key === route.key),
+  );
   const {phase, seconds, target, result, helpCenters, sendToCenter} =
-    useEmergencyAlert();
+    useEmergencyAlert({isCancelled});
 
   useSignInAsBackRoute(navigation, route);
 

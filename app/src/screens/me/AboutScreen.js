@@ -74,7 +74,7 @@ export function AboutScreen({navigation}) {
           <ListRow
             icon="mail"
             title={t('about.contact')}
-            subtitle={supportEmail}
+
             {...externalLinkProps}
             onPress={() => openUrl(`mailto:${supportEmail}`)}
           />

@@ -1,5 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Badge, Column, ListGroup, ListRow, Screen} from '../../components/base';
+import {
+  Badge,
+  Column,
+  ListGroup,
+  ListRow,
+  Screen,
+  Text,
+} from '../../components/base';
 import {EmergencyButton} from '../../components/emergency/EmergencyButton';
 import {ProfileCard} from '../../components/me/ProfileCard';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -60,6 +67,9 @@ export function MeScreen({navigation}) {
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>
+      <Text variant="caption" align="center">
+        {t('disclaimer')}
+      </Text>
     </Screen>
   );
 }

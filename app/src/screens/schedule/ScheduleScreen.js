@@ -16,10 +16,14 @@ import {
 import {ReminderSwitch} from '../../components/schedule/ReminderSwitch';
 import {ScheduleDays} from '../../components/schedule/ScheduleDays';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useGetScheduleQuery} from '../../store/scheduleApi';
 import {changeProfile} from '../../store/sessionThunks';
 
-const styles = StyleSheet.create({areaChip: {maxWidth: '50%'}});
+const styles = StyleSheet.create({
+  chipBesideTitle: {maxWidth: '56%'},
+  chipInContent: {alignItems: 'flex-start'},
+});
 
 const skeleton = (
   <>
@@ -58,6 +62,7 @@ export function ScheduleScreen({navigation, route}) {
   const {homeAreaId} = useCurrentUser();
   const areaId = route.params?.areaId ?? homeAreaId;
   const query = useGetScheduleQuery(areaId ?? skipToken);
+  const isCompact = useIsCompact();
   const areaName = query.currentData?.area.name;
 
   if (!areaId) {
@@ -77,7 +82,7 @@ export function ScheduleScreen({navigation, route}) {
   }
 
   const areaChip = (
-    <View style={styles.areaChip}>
+    <View style={isCompact ? styles.chipInContent : styles.chipBesideTitle}>
       <Chip
         role="button"
         label={areaName ?? t('areas:browseTitle')}
@@ -91,7 +96,11 @@ export function ScheduleScreen({navigation, route}) {
   );
 
   return (
-    <Screen title={t('title')} headerRight={areaChip} onRefresh={query.refetch}>
+    <Screen
+      title={t('title')}
+      headerRight={!isCompact && areaChip}
+      onRefresh={query.refetch}>
+      {isCompact && areaChip}
       <PermissionNotice
         permission="notifications"
         title={t('reminders.deniedTitle')}

@@ -1,4 +1,4 @@
-import {spacing} from '@saaf/design-tokens';
+import {sizes, spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -15,11 +15,11 @@ import {
   TextField,
 } from '../../components/base';
 import {Logo} from '../../components/brand/Logo';
-import {EmergencyButton} from '../../components/emergency/EmergencyButton';
 import {LanguagePicker} from '../../components/settings/LanguagePicker';
 import {PrivacySummary} from '../../components/signIn/PrivacySummary';
 import {useCodeRequest} from '../../hooks/useCodeRequest';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {selectConfig} from '../../store/citySlice';
 import {selectIsSessionExpired} from '../../store/sessionSlice';
 
@@ -42,6 +42,7 @@ const channelInputProps = {
 
 const styles = StyleSheet.create({
   intro: {marginVertical: spacing.md},
+  emergencyButton: {minHeight: sizes.touchTarget, maxWidth: '62%'},
   channelSwitch: {alignSelf: 'flex-start'},
 });
 
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
 export function SignInScreen({navigation}) {
   const {t} = useTranslation('signIn');
   const {getErrorText, getFieldErrorText} = useErrorText();
+  const isCompact = useIsCompact();
   const {otpChannels} = useSelector(selectConfig);
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const {requestCode, isLoading, error, clearError} = useCodeRequest();
@@ -93,8 +95,17 @@ export function SignInScreen({navigation}) {
           onPress={sendCode}
         />
       }>
-      <Row justify="space-between">
-        <Logo />
+      <Row>
+        <Column isFlexible>
+          <Logo hasName={!isCompact} />
+        </Column>
+        <Button
+          variant="danger"
+          icon="siren"
+          label={t('emergency:title')}
+          style={styles.emergencyButton}
+          onPress={() => navigation.navigate('Emergency')}
+        />
         <IconButton
           icon="languages"
           label={t('display.language')}
@@ -138,7 +149,6 @@ export function SignInScreen({navigation}) {
         )}
       </Column>
       <PrivacySummary />
-      <EmergencyButton />
       <Text variant="caption" align="center">
         {t('disclaimer')}
       </Text>

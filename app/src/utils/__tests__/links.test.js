@@ -11,6 +11,12 @@ test.each([
   expect(findLinkRoute(url)).toEqual(expected);
 });
 
-test.each(['saaf://emergency', 'saaf://reports', 'saaf://reports/a/b', 'saaf://constructor/a', 'mailto:a@example.test'])('%s opens nothing', url => {
+test.each([
+  'saaf://emergency',
+  'saaf://reports',
+  'saaf://reports/a/b',
+  'saaf://constructor/a',
+  'mailto:a@example.test',
+])('%s opens nothing', url => {
   expect(findLinkRoute(url)).toBeNull();
 });
