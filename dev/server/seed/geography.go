@@ -38,18 +38,18 @@ var wards = []ward{
 	{"Ghanta Ghar", cityCenter, 0.9, []string{"Clock Tower Chowk", "Kapda Bazaar", "Old Library Road", "Gulab Bagh"}},
 	{"Amrai", cityCenter.offset(-300, 2300), 0.7, []string{"Amrai Colony", "Koyal Nagar", "Orchard Road"}},
 	{"Neel Talab", cityCenter.offset(2100, 1100), 1.25, []string{"Lake View", "Kamal Ghat", "Dhobi Lane", "Bagula Nagar"}},
-	{"Sabzi Mandi", cityCenter.offset(1800, -1500), 1.7, []string{"Mandi Gate", "Godown Road", "Pudina Gali"}},
+	{"Sabzi Mandi", cityCenter.offset(1800, -1500), 2.1, []string{"Mandi Gate", "Godown Road", "Pudina Gali"}},
 	{"Rail Nagar", cityCenter.offset(-700, -2300), 1.1, []string{"Station Road", "Loco Colony", "Signal Chowk"}},
 	{"Bunkar Basti", cityCenter.offset(-2400, 100), 1.45, []string{"Charkha Chowk", "Resham Gali", "Rangrez Lane"}},
-	{"Vidya Vihar", cityCenter.offset(-3100, 3300), 0.55, []string{"College Square", "Hostel Road", "Shikshak Colony"}},
-	{"Mor Tekdi", cityCenter.offset(1500, 4300), 0.8, []string{"Hill Top", "Mayur Enclave", "Tekdi Road"}},
-	{"Udyog Puram", cityCenter.offset(4900, 700), 2.1, []string{"Mill Colony", "Karkhana Road", "Transport Nagar"}},
-	{"Nadi Kinara", cityCenter.offset(3300, -4000), 1.3, []string{"Naya Ghat", "Pul Bazaar", "Mallah Tola"}},
-	{"Gulmohar Park", cityCenter.offset(-2400, -4300), 0.6, []string{"Palash Layout", "Champa Nagar", "Amaltas Avenue"}},
-	{"Purana Qila", cityCenter.offset(-4900, -1300), 1, []string{"Qila Darwaza", "Baoli Road", "Attar Gali"}},
+	{"Vidya Vihar", cityCenter.offset(-2700, 2900), 0.55, []string{"College Square", "Hostel Road", "Shikshak Colony"}},
+	{"Mor Tekdi", cityCenter.offset(1500, 3900), 0.8, []string{"Hill Top", "Mayur Enclave", "Tekdi Road"}},
+	{"Udyog Puram", cityCenter.offset(4300, 700), 2.7, []string{"Mill Colony", "Karkhana Road", "Transport Nagar"}},
+	{"Nadi Kinara", cityCenter.offset(2900, -3500), 1.5, []string{"Naya Ghat", "Pul Bazaar", "Mallah Tola"}},
+	{"Gulmohar Park", cityCenter.offset(-2200, -3800), 0.6, []string{"Palash Layout", "Champa Nagar", "Amaltas Avenue"}},
+	{"Purana Qila", cityCenter.offset(-4200, -1200), 1, []string{"Qila Darwaza", "Baoli Road", "Attar Gali"}},
 }
 
-var eventZoneCenter = cityCenter.offset(3000, -3500)
+var eventZoneCenter = cityCenter.offset(2500, -3000)
 
 // createZones divides the city into small Voronoi cells and gives each to the nearest
 // ward, so that the borders are irregular and neighbors share them exactly.
@@ -76,13 +76,15 @@ func (g *generator) createZones(ctx context.Context) error {
 		INSERT INTO zones (id, name, polygon)
 		SELECT nearest.id, nearest.name, repair_polygon(ST_Union(cells.shape))
 		FROM cells, LATERAL (
-			SELECT id, name, ST_Point(lon, lat, 4326) <-> ST_Centroid(cells.shape) AS distance_degrees
-			FROM unnest($3::uuid[], $4::text[], $5::float8[], $6::float8[]) AS wards (id, name, lat, lon)
-			ORDER BY distance_degrees LIMIT 1
+			SELECT id, name FROM unnest($3::uuid[], $4::text[], $5::float8[], $6::float8[]) AS wards (id, name, lat, lon)
+			ORDER BY ST_Point(lon, lat, 4326) <-> ST_Centroid(cells.shape) LIMIT 1
 		) AS nearest
-		WHERE nearest.distance_degrees < 0.019
+		WHERE ST_Centroid(cells.shape) <-> ST_Point($8, $7, 4326) < (
+			SELECT 0.054 + 0.006 * sin(3 * bearing + 1) + 0.003 * sin(7 * bearing)
+			FROM ST_Azimuth(ST_Point($8, $7, 4326), ST_Centroid(cells.shape)) AS bearing
+		)
 		GROUP BY nearest.id, nearest.name`,
-		siteLats, siteLons, ids, names, wardLats, wardLons)
+		siteLats, siteLons, ids, names, wardLats, wardLons, cityCenter.lat, cityCenter.lon)
 	if err != nil {
 		return fmt.Errorf("insert wards: %w", err)
 	}

@@ -39,6 +39,15 @@ var facilityKinds = []struct{ facilityType, label, hours string }{
 	{"helpdesk", "Helpdesk", "9:00 am to 6:00 pm"},
 }
 
+// An address already names the area, so a facility is named after a landmark. The
+// length is coprime to that of facilityKinds, which makes the names vary.
+var landmarks = []string{
+	"Bus Stand", "Post Office", "Peepal Tree", "Cinema Lane", "Flower Market", "Water Tank", "Girls' School", "Town Hall",
+	"Auto Stand", "Nehru Park", "Fish Market", "Stadium Gate", "Milk Dairy", "Court Road", "Temple Street", "Flyover",
+	"Dispensary", "Cloth Market", "Banyan Square", "Metro Gate", "Old Well", "Book Market", "Police Chowki",
+	"Grain Market", "Garden Gate", "Canal Bridge", "Idgah Road", "Church Road", "Playground",
+}
+
 var accessibilitySets = [][]string{
 	{"wheelchair", "ramp", "female_attendant"}, {}, {"wheelchair", "ramp", "braille"}, {"ramp"}, {"wheelchair"},
 }
@@ -52,10 +61,11 @@ func (g *generator) createFacilities(ctx context.Context) error {
 				continue
 			}
 			p := g.pickPosition(a.center, 170)
+			name := landmarks[(areaIndex*len(facilityKinds)+kindIndex)%len(landmarks)] + " " + kind.label
 			batch.Queue(`
 				INSERT INTO facilities (id, type, name, lat, lon, zone_id, hours, accessibility, source_id)
 				VALUES ($1, $2, $3, $4, $5, find_zone_id($4, $5), $6, $7, $8)`,
-				database.NewID(), kind.facilityType, a.name+" "+kind.label, p.lat, p.lon, kind.hours,
+				database.NewID(), kind.facilityType, name, p.lat, p.lon, kind.hours,
 				accessibilitySets[(areaIndex+kindIndex)%len(accessibilitySets)], facilityCitationID)
 		}
 	}

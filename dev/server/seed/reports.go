@@ -15,17 +15,17 @@ var hotspots = []struct {
 	spreadMeters float64
 	siteCount    int
 }{
-	{cityCenter, 3000, 520},
+	{cityCenter, 2700, 760},
 	{cityCenter.offset(150, -100), 480, 300},
 	{cityCenter.offset(1700, -1300), 340, 230},
 	{cityCenter.offset(-650, -2200), 380, 170},
 	{cityCenter.offset(-2400, 300), 420, 170},
 	{cityCenter.offset(2200, 1400), 330, 110},
-	{cityCenter.offset(4800, 600), 380, 130},
-	{cityCenter.offset(-3000, 3200), 280, 60},
-	{cityCenter.offset(1400, 4200), 280, 50},
-	{cityCenter.offset(-4800, -1300), 260, 70},
-	{cityCenter.offset(-2400, -4200), 300, 50},
+	{cityCenter.offset(4100, 900), 380, 130},
+	{cityCenter.offset(-2400, 2500), 280, 60},
+	{cityCenter.offset(1000, 3500), 280, 50},
+	{cityCenter.offset(-4000, -800), 260, 70},
+	{cityCenter.offset(-1900, -3400), 300, 50},
 	{eventZoneCenter, 330, 110},
 }
 
@@ -126,11 +126,14 @@ func (g *generator) simulateWork(h *history) {
 	}
 	workerIDs := g.users.workerIDsByZone[h.site.zoneID]
 
-	h.assign(pickWardDelay(5), g.pickUser(workerIDs))
+	h.assign(pickWardDelay(4), g.pickUser(workerIDs))
 	if g.hasChance(0.06) {
 		h.block(pickWardDelay(3)).assign(pickWardDelay(30), g.pickUser(workerIDs))
 	}
-	h.start(pickWardDelay(7))
+	if g.hasChance(0.025) {
+		h.at = h.at.Add(pickWardDelay(200)) // A forgotten task, which keeps the Overdue queue filled.
+	}
+	h.start(pickWardDelay(6))
 	var reviewReasons []string
 	if g.now.Sub(h.at) < 4*day && g.hasChance(0.03) {
 		reviewReasons = []string{pickItem(g.random, []string{"far_from_task", "mocked_location", "copied_photo"})}

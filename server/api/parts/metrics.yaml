@@ -35,6 +35,24 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ReportMetrics'}
         default: {$ref: '#/components/responses/Problem'}
+  /metrics/workers:
+    get:
+      operationId: getWorkerMetrics
+      summary: List the 10 workers who completed the most tasks of the matching reports
+      tags: [metrics]
+      x-roles: [supervisor, admin]
+      parameters:
+        - $ref: '#/components/parameters/ReportZoneIds'
+        - $ref: '#/components/parameters/ReportCategories'
+        - $ref: '#/components/parameters/ReportFromDate'
+        - $ref: '#/components/parameters/ReportToDate'
+      responses:
+        '200':
+          description: The workers, most completions first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WorkerRanking'}
+        default: {$ref: '#/components/responses/Problem'}
   /metrics/facilities:
     get:
       operationId: getFacilityMetrics
@@ -54,7 +72,9 @@ paths:
     get:
       operationId: getAttendanceMetrics
       summary: Count the workers who started a shift on each day
-      description: Covers at most the last 31 days of the period, up to today.
+      description: >-
+        Covers at most the last 31 days of the period, from the first shift
+        ever to today.
       tags: [metrics]
       x-roles: [supervisor, admin]
       parameters:
@@ -98,7 +118,8 @@ components:
         count: {type: integer}
     StatusCounts:
       type: object
-      required: [submitted, assigned, in_progress, resolved, rejected, withdrawn]
+      required:
+        [submitted, assigned, in_progress, resolved, rejected, withdrawn]
       properties:
         submitted: {type: integer}
         assigned: {type: integer}
@@ -182,8 +203,7 @@ components:
         completions: {$ref: '#/components/schemas/Completions'}
     ReportMetrics:
       type: object
-      required:
-        [generatedAt, summary, trendInterval, trend, zones, categories, workers]
+      required: [generatedAt, summary, trendInterval, trend, zones, categories]
       properties:
         generatedAt: {type: string, format: date-time}
         summary: {$ref: '#/components/schemas/ReportSummary'}
@@ -205,9 +225,12 @@ components:
           type: array
           description: The categories that have a report, most reports first.
           items: {$ref: '#/components/schemas/CategoryMetrics'}
-        workers:
+    WorkerRanking:
+      type: object
+      required: [items]
+      properties:
+        items:
           type: array
-          description: The 10 workers with the most completions.
           items: {$ref: '#/components/schemas/WorkerMetrics'}
     CleanlinessCounts:
       type: object

@@ -1,6 +1,7 @@
 package analytics
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -22,15 +23,18 @@ func (s *Service) GetAttendanceMetrics(ctx context.Context, caller auth.Caller, 
 		return api.AttendanceMetrics{}, err
 	}
 	metrics := api.AttendanceMetrics{Days: []api.AttendanceDay{}}
+	var firstShiftAt *time.Time
 	err = s.DB.QueryRow(ctx, `
-		SELECT count(*), count(s.id) FROM users u LEFT JOIN shifts s ON s.worker_id = u.id AND s.end_at IS NULL
-		WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&metrics.WorkerCount, &metrics.OnShiftCount)
+		SELECT count(*), count(s.id), (SELECT min(start_at) FROM shifts)
+		FROM users u LEFT JOIN shifts s ON s.worker_id = u.id AND s.end_at IS NULL
+		WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&metrics.WorkerCount, &metrics.OnShiftCount, &firstShiftAt)
 	if err != nil {
 		return api.AttendanceMetrics{}, fmt.Errorf("count workers: %w", err)
 	}
 
 	today := getDate(now)
-	days := period{0, today + 1}.limitTo(filter.From, filter.To)
+	// The days before the deployment's first shift are not absences.
+	days := period{getDate(*cmp.Or(firstShiftAt, &now)), today + 1}.limitTo(filter.From, filter.To)
 	days.start = max(days.start, days.end-maxAttendanceDays)
 	presentCounts, err := s.countPresentWorkers(ctx, conditions, days)
 	if err != nil {

@@ -6,6 +6,7 @@ import (
 	"encoding/csv"
 	"fmt"
 	"io"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -63,29 +64,47 @@ func (s *Service) recordExport(ctx context.Context, caller auth.Caller, filter r
 }
 
 // Write streams the file to output. It reads each batch completely before writing it, so a slow
-// client holds no database connection.
+// client holds no database connection, and it reads the next batch meanwhile.
 func (e *CSVExport) Write(ctx context.Context, output io.Writer) error {
-	buffer := bytes.NewBufferString(byteOrderMark)
-	writer := csv.NewWriter(buffer)
-	if err := writer.Write(csvHeader); err != nil {
-		return err
-	}
-	var last csvReport
-	for rowCount := exportBatchSize; rowCount == exportBatchSize; {
-		var err error
-		if rowCount, err = e.writeBatch(ctx, writer, &last); err != nil {
-			return err
-		}
-		writer.Flush()
-		if _, err := buffer.WriteTo(output); err != nil {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	batches := make(chan *bytes.Buffer)
+	var encodeErr error
+	go func() {
+		defer close(batches)
+		encodeErr = e.encodeBatches(ctx, batches)
+	}()
+	for batch := range batches {
+		if _, err := batch.WriteTo(output); err != nil {
 			return fmt.Errorf("write CSV: %w", err)
 		}
 	}
-	return nil
+	return encodeErr
 }
 
-// writeBatch writes the reports that follow last, and leaves the last of them in last.
-func (e *CSVExport) writeBatch(ctx context.Context, writer *csv.Writer, last *csvReport) (rowCount int, err error) {
+func (e *CSVExport) encodeBatches(ctx context.Context, batches chan<- *bytes.Buffer) error {
+	buffer := bytes.NewBufferString(byteOrderMark + strings.Join(csvHeader, ",") + "\n")
+	var last csvReport
+	for {
+		rowCount, err := e.encodeBatch(ctx, buffer, &last)
+		if err != nil {
+			return err
+		}
+		byteCount := buffer.Len()
+		select {
+		case batches <- buffer:
+		case <-ctx.Done():
+			return ctx.Err()
+		}
+		if rowCount < exportBatchSize {
+			return nil
+		}
+		buffer = bytes.NewBuffer(make([]byte, 0, byteCount+byteCount/8))
+	}
+}
+
+// encodeBatch appends to buffer the reports that follow last, and leaves the last of them in last.
+func (e *CSVExport) encodeBatch(ctx context.Context, buffer *bytes.Buffer, last *csvReport) (rowCount int, err error) {
 	conditions, err := e.filter.BuildConditions(e.caller, e.now)
 	if err != nil {
 		return 0, err
@@ -99,10 +118,11 @@ func (e *CSVExport) writeBatch(ctx context.Context, writer *csv.Writer, last *cs
 	if err != nil {
 		return 0, fmt.Errorf("select reports to export: %w", err)
 	}
-	record := make([]string, 0, len(csvHeader))
+	writer, record := csv.NewWriter(buffer), make([]string, 0, len(csvHeader))
 	_, err = pgx.ForEachRow(rows, last.listScanTargets(), func() error {
 		rowCount++
 		return writer.Write(last.appendFields(record, e.now))
 	})
+	writer.Flush()
 	return rowCount, err
 }

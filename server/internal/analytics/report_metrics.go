@@ -1,7 +1,6 @@
 package analytics
 
 import (
-	"bytes"
 	"cmp"
 	"context"
 	"fmt"
@@ -17,26 +16,20 @@ import (
 	"saaf.app/server/internal/database"
 )
 
-const (
-	maxDailyTrendDays = 92
-	topWorkerCount    = 10
-)
+const maxDailyTrendDays = 92
 
 // GetReportMetrics summarizes the matching reports, and those of the previous period.
 func (s *Service) GetReportMetrics(ctx context.Context, caller auth.Caller, filter Filter) (api.ReportMetrics, error) {
 	var metrics api.ReportMetrics
 	err := s.readSnapshot(ctx, caller, filter, func(reader rollupReader) error {
 		b := newBreakdown(reader.getPeriod())
-		if err := reader.visitRollups(ctx, b.isMonthly, metricsColumns, b.addRollup); err != nil {
+		if err := reader.visitRollups(ctx, b.isMonthly, summaryColumns, b.addRollup); err != nil {
 			return err
 		}
 		metrics = api.ReportMetrics{GeneratedAt: reader.now, Summary: b.summarize(), Categories: b.listCategories()}
 		metrics.TrendInterval, metrics.Trend = b.buildTrend()
 		var err error
 		if metrics.Zones, err = b.rankZones(ctx, reader.tx); err != nil {
-			return err
-		}
-		if metrics.Workers, err = b.rankWorkers(ctx, reader.tx); err != nil {
 			return err
 		}
 		if filter.From != nil {
@@ -60,19 +53,18 @@ func summarizePreviousPeriod(ctx context.Context, reader rollupReader) (*api.Rep
 	return new(total.summarize()), &dayCount, err
 }
 
-// A breakdown adds up rollups by zone, interval, category and worker.
+// A breakdown adds up rollups by zone, interval and category.
 type breakdown struct {
 	isMonthly  bool
 	zones      map[uuid.UUID]*tally
 	intervals  map[date]*tally
 	categories [len(categories)]tally
-	workers    workerCounter
 }
 
 func newBreakdown(p period) *breakdown {
 	b := &breakdown{
 		isMonthly: p.countDays() > maxDailyTrendDays,
-		zones:     map[uuid.UUID]*tally{}, intervals: map[date]*tally{}, workers: workerCounter{},
+		zones:     map[uuid.UUID]*tally{}, intervals: map[date]*tally{},
 	}
 	for _, part := range p.split(b.isMonthly) {
 		b.intervals[b.getIntervalStart(part)] = &tally{}
@@ -96,7 +88,6 @@ func (b *breakdown) addRollup(r rollup) {
 	for key, count := range decodeCounter(r.counts) {
 		b.categories[key/measureCount].counts[key%measureCount] += count
 	}
-	b.workers.addEncoded(r.workers)
 }
 
 func (b *breakdown) summarize() api.ReportSummary {
@@ -146,31 +137,4 @@ func (b *breakdown) rankZones(ctx context.Context, tx pgx.Tx) ([]api.ZoneMetrics
 	getRate := func(zone api.ZoneMetrics) float64 { return *cmp.Or(zone.Summary.ComplianceRate, new(math.Inf(1))) }
 	slices.SortStableFunc(zones, func(x, y api.ZoneMetrics) int { return cmp.Compare(getRate(x), getRate(y)) })
 	return zones, nil
-}
-
-func (b *breakdown) rankWorkers(ctx context.Context, tx pgx.Tx) ([]api.WorkerMetrics, error) {
-	type rankedWorker struct {
-		id             uuid.UUID
-		completedCount int
-	}
-	ranking := make([]rankedWorker, 0, len(b.workers))
-	for id, counts := range b.workers {
-		ranking = append(ranking, rankedWorker{id, counts.completedCount})
-	}
-	slices.SortFunc(ranking, func(x, y rankedWorker) int {
-		return cmp.Or(y.completedCount-x.completedCount, bytes.Compare(x.id[:], y.id[:]))
-	})
-	var topIDs []uuid.UUID
-	for _, worker := range ranking[:min(len(ranking), topWorkerCount)] {
-		topIDs = append(topIDs, worker.id)
-	}
-	workers, err := database.CollectRows(ctx, tx, pgx.RowToStructByNameLax[api.WorkerMetrics],
-		`SELECT id, display_name FROM users WHERE id = ANY($1) ORDER BY array_position($1, id)`, topIDs)
-	if err != nil {
-		return nil, fmt.Errorf("select worker names: %w", err)
-	}
-	for index := range workers {
-		workers[index].Completions = b.workers[workers[index].ID].toAPI()
-	}
-	return workers, nil
 }

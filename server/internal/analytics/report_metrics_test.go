@@ -125,7 +125,7 @@ func TestAReopenCountsAgainstTheWorkerWhoseTaskWasReopened(t *testing.T) {
 	f.insertDoneTask(reportID, firstWorker.ID, "reopened")
 	f.insertDoneTask(reportID, secondWorker.ID, "confirmed")
 
-	actual := f.getMetrics("").Workers
+	actual := apitest.Decode[api.WorkerRanking](f.supervisor.Get("/metrics/workers")).Items
 
 	require.Equal(t, firstWorker.ID, actual[0].ID)
 	require.Equal(t, []float64{0, 1}, []float64{*actual[0].Completions.ConfirmationRate, *actual[0].Completions.ReopenRate})

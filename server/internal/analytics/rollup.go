@@ -52,18 +52,18 @@ type partition struct {
 	period period
 }
 
-// validity is the interval in which no unresolved report becomes due. A nil bound is unbounded.
-type validity struct{ after, until *time.Time }
+// validity is the interval in which no unresolved report becomes due. A zero bound is unbounded.
+type validity struct{ after, until time.Time }
 
-func (v validity) contains(now time.Time) bool {
-	return (v.after == nil || now.After(*v.after)) && (v.until == nil || !now.After(*v.until))
+func (v *validity) contains(now time.Time) bool {
+	return now.After(v.after) && (v.until.IsZero() || !now.After(v.until))
 }
 
 func (v *validity) narrow(other validity) {
-	if other.after != nil && (v.after == nil || other.after.After(*v.after)) {
+	if other.after.After(v.after) {
 		v.after = other.after
 	}
-	if other.until != nil && (v.until == nil || other.until.Before(*v.until)) {
+	if !other.until.IsZero() && (v.until.IsZero() || other.until.Before(v.until)) {
 		v.until = other.until
 	}
 }
@@ -110,10 +110,10 @@ func (b *rollupBuilder) addReport(report reportFacts, now time.Time) {
 		b.resolutions[getBucket(report.resolutionSeconds)]++
 	}
 	if result == slaOverdue {
-		b.validity.narrow(validity{after: new(report.dueAt)})
+		b.validity.narrow(validity{after: report.dueAt})
 	}
 	if result == slaNotYetDue {
-		b.validity.narrow(validity{until: new(report.dueAt)})
+		b.validity.narrow(validity{until: report.dueAt})
 	}
 	for index, workerID := range report.workerIDs {
 		counts := b.workers.get(workerID)

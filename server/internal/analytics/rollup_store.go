@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgtype/zeronull"
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/database"
@@ -17,7 +18,6 @@ import (
 const (
 	allColumns     = "counts, resolutions, cells, workers"
 	heatmapColumns = "NULL::bytea, NULL::bytea, cells, NULL::bytea"
-	metricsColumns = "counts, resolutions, NULL::bytea, workers"
 	summaryColumns = "counts, resolutions, NULL::bytea, NULL::bytea"
 	workerColumns  = "NULL::bytea, NULL::bytea, NULL::bytea, workers"
 )
@@ -62,7 +62,8 @@ func scanRollups(ctx context.Context, tx pgx.Tx, selection rollupSelection, colu
 	var stored rollup
 	var start, end time.Time
 	_, err = pgx.ForEachRow(rows, []any{
-		(*[16]byte)(&stored.zoneID), &start, &end, &stored.category, &stored.validity.after, &stored.validity.until,
+		(*[16]byte)(&stored.zoneID), &start, &end, (*string)(&stored.category),
+		(*zeronull.Timestamptz)(&stored.validity.after), (*zeronull.Timestamptz)(&stored.validity.until),
 		(*pgtype.DriverBytes)(&stored.counts), (*pgtype.DriverBytes)(&stored.resolutions),
 		(*pgtype.DriverBytes)(&stored.cells), (*pgtype.DriverBytes)(&stored.workers),
 	}, func() error {
@@ -94,7 +95,8 @@ func replaceRollups(ctx context.Context, tx pgx.Tx, partitions []partition, roll
 		r := rollups[index]
 		return []any{
 			[16]byte(r.zoneID), r.period.start.toTime(), r.period.end.toTime(), string(r.category), timeZone,
-			r.validity.after, r.validity.until, r.counts, r.resolutions, r.cells, r.workers,
+			zeronull.Timestamptz(r.validity.after), zeronull.Timestamptz(r.validity.until),
+			r.counts, r.resolutions, r.cells, r.workers,
 		}, nil
 	}))
 	if err != nil {

@@ -58,13 +58,3 @@ func (t *tally) summarize() api.ReportSummary {
 		MedianResolutionSeconds: t.resolutions.getMedianSeconds(),
 	}
 }
-
-func (c completions) toAPI() api.Completions {
-	return api.Completions{
-		CompletedCount:   c.completedCount,
-		ConfirmedCount:   c.confirmedCount,
-		ReopenedCount:    c.reopenedCount,
-		ConfirmationRate: divide(c.confirmedCount, c.completedCount),
-		ReopenRate:       divide(c.reopenedCount, c.completedCount),
-	}
-}

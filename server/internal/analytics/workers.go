@@ -118,10 +118,7 @@ func (s *Service) addShiftTotals(ctx context.Context, filter Filter, workers []a
 }
 
 func (s *Service) addCompletions(ctx context.Context, caller auth.Caller, filter Filter, workers []api.Worker) error {
-	counts := workerCounter{}
-	err := s.readSnapshot(ctx, caller, filter, func(reader rollupReader) error {
-		return reader.visitRollups(ctx, true, workerColumns, func(r rollup) { counts.addEncoded(r.workers) })
-	})
+	counts, err := s.countCompletions(ctx, caller, filter)
 	for index := range workers {
 		workers[index].Completions = counts.get(workers[index].ID).toAPI()
 	}

@@ -36,6 +36,13 @@ func TestAttendanceOfALongerPeriodLeavesOutToday(t *testing.T) {
 	require.InDelta(t, 1, *f.getAttendance("from=2026-03-01").AttendanceRate, 1e-9)
 }
 
+func TestAttendanceStartsWithTheFirstShiftEver(t *testing.T) {
+	f := newFixture(t)
+	f.insertShift(f.CreateUser(api.RoleWorker, f.zoneID).ID, 2*day, 8*time.Hour)
+
+	require.Equal(t, "2026-02-28", f.getAttendance("from=2026-02-01").Days[0].Date.String())
+}
+
 func TestAttendanceLeavesOutWorkersOfOtherZones(t *testing.T) {
 	f := newFixture(t)
 	f.insertShift(f.CreateUser(api.RoleWorker, f.createOtherZone()).ID, time.Hour, 0)

@@ -26,6 +26,15 @@ func (h *Handler) GetReportMetrics(
 	return api.GetReportMetrics200JSONResponse(metrics), err
 }
 
+// GetWorkerMetrics implements GET /metrics/workers.
+func (h *Handler) GetWorkerMetrics(
+	ctx context.Context, request api.GetWorkerMetricsRequestObject,
+) (api.GetWorkerMetricsResponseObject, error) {
+	filter := buildAnalyticsFilter(api.GetHeatmapParams(request.Params))
+	workers, err := h.Analytics.RankWorkers(ctx, auth.GetCaller(ctx), filter)
+	return api.GetWorkerMetrics200JSONResponse{Items: workers}, err
+}
+
 // GetFacilityMetrics implements GET /metrics/facilities.
 func (h *Handler) GetFacilityMetrics(
 	ctx context.Context, request api.GetFacilityMetricsRequestObject,

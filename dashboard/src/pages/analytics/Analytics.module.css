@@ -12,7 +12,7 @@
   display: flex;
   flex-direction: column;
   height: 100%;
-  padding: 16px 12px 16px 16px;
+  padding: 16px 8px 16px 16px;
   border: var(--card-border);
   border-radius: var(--radius-card);
   background: var(--color-surface);
@@ -26,6 +26,7 @@
 }
 
 .figure small {
+  word-spacing: normal;
   font-size: 0.75rem;
 }
 

@@ -84,7 +84,7 @@ function MetricsContent({metrics, attendance, attendanceFigure, zoneId}) {
             <StatusCard summary={metrics.summary} />
             <CategoryCard categories={metrics.categories} />
             <ComparisonCard metrics={metrics} />
-            <CompletionsCard workers={metrics.workers} />
+            <CompletionsCard />
             <ComplianceTrendCard metrics={metrics} />
           </>
         ) : (

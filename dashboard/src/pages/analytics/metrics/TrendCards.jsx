@@ -33,7 +33,7 @@ export function VolumeTrendCard({metrics}) {
         {key: 'reportCount', name: t('status.submitted'), color: colors.info},
         {
           key: 'resolvedCount',
-          name: t('status.resolved'),
+          name: t('trend.resolvedSoFar'),
           color: colors.accent,
         },
       ]}

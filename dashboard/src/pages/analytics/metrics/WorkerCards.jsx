@@ -2,6 +2,7 @@ import {Link} from 'react-router';
 
 import {Card, MutedText} from '../../../components/Layout';
 import {QueryResult} from '../../../components/QueryResult';
+import {useApiQuery} from '../../../hooks/useApi';
 import {useTheme} from '../../../styles/theme';
 import styles from '../Analytics.module.css';
 import {Bar} from '../Bar';
@@ -12,11 +13,12 @@ import {Chart} from './Chart';
 
 const shownWorkerCount = 7;
 
-/** The workers with the most completions, and the authors' answers to their work. */
-export function CompletionsCard({workers}) {
+function CompletionsTable({workers}) {
   const {t, formatNumber, formatPercent} = useAnalyticsText();
-  const {getLink} = useAnalyticsFilter();
-  const maxCount = workers[0]?.completions.completedCount;
+  if (workers.length === 0) {
+    return <MutedText as="p">{t('summary.nothingResolved')}</MutedText>;
+  }
+  const maxCount = workers[0].completions.completedCount;
   const columns = [
     {
       header: t('workers.name'),
@@ -37,6 +39,20 @@ export function CompletionsCard({workers}) {
     })),
   ];
   return (
+    <CompactTable
+      label={t('workers.top')}
+      columns={columns}
+      rows={workers.slice(0, shownWorkerCount)}
+    />
+  );
+}
+
+/** The workers with the most completions, and the authors' answers to their work. */
+export function CompletionsCard() {
+  const {t} = useAnalyticsText();
+  const {query, getLink} = useAnalyticsFilter();
+  const ranking = useApiQuery('getWorkerMetrics', {query});
+  return (
     <Card
       title={t('workers.top')}
       action={
@@ -46,15 +62,9 @@ export function CompletionsCard({workers}) {
           {t('workers.all')}
         </Link>
       }>
-      {workers.length === 0 ? (
-        <MutedText as="p">{t('summary.nothingResolved')}</MutedText>
-      ) : (
-        <CompactTable
-          label={t('workers.top')}
-          columns={columns}
-          rows={workers.slice(0, shownWorkerCount)}
-        />
-      )}
+      <QueryResult query={ranking}>
+        {({items}) => <CompletionsTable workers={items} />}
+      </QueryResult>
     </Card>
   );
 }
@@ -66,9 +76,9 @@ export function AttendanceCard({attendance}) {
   return (
     <Card title={t('attendance.perDay')}>
       <QueryResult query={attendance}>
-        {({days, workerCount}) =>
-          workerCount === 0 ? (
-            <MutedText as="p">{t('workers.empty.title')}</MutedText>
+        {({days}) =>
+          days.every(day => day.presentCount === 0) ? (
+            <MutedText as="p">{t('shifts.none')}</MutedText>
           ) : (
             <Chart
               label={t('attendance.perDay')}

@@ -105,16 +105,18 @@ export function WorkerDrawer({worker, period, onClose}) {
       title={worker.displayName || text.t('unnamedUser')}
       onClose={onClose}>
       <DrawerBody>
-        <dl className={styles.measures}>
-          {listWorkerMeasures(text).map(({id, label, formatValue}) => (
-            <div key={id}>
-              <dt>{label}</dt>
-              <dd>{formatValue(worker)}</dd>
-            </div>
-          ))}
-        </dl>
-        <h3>{text.t('shifts.title')}</h3>
-        <Shifts workerId={worker.id} period={period} />
+        <Stack>
+          <dl className={styles.measures}>
+            {listWorkerMeasures(text).map(({id, label, formatValue}) => (
+              <div key={id}>
+                <dt>{label}</dt>
+                <dd>{formatValue(worker)}</dd>
+              </div>
+            ))}
+          </dl>
+          <h3>{text.t('shifts.title')}</h3>
+          <Shifts workerId={worker.id} period={period} />
+        </Stack>
       </DrawerBody>
     </Drawer>
   );

@@ -3,13 +3,11 @@ import {Text, View} from '@react-pdf/renderer';
 import {getComplianceTone} from '../../describeSummary';
 import {printColors, styles} from './styles';
 
-/** A titled part of the report. It stays on one page unless `isSplittable`. */
-export function Section({title, isSplittable = false, style, children}) {
+/** A titled part of the report. It stays on one page, unless `isLong` starts it on a new one. */
+export function Section({title, isLong = false, style, children}) {
   return (
-    <View style={[styles.section, style]} wrap={isSplittable}>
-      <Text style={styles.heading} minPresenceAhead={60}>
-        {title}
-      </Text>
+    <View style={[styles.section, style]} wrap={isLong} break={isLong}>
+      <Text style={styles.heading}>{title}</Text>
       {children}
     </View>
   );
@@ -34,7 +32,9 @@ function getCellStyle(column, index) {
   if (column.getRate) {
     return styles.barCell;
   }
-  return index === 0 ? styles.firstCell : styles.cell;
+  return index === 0
+    ? styles.firstCell
+    : [styles.cell, column.isWide && styles.wideCell];
 }
 
 function Cell({column, row, style}) {
@@ -60,7 +60,7 @@ function Cell({column, row, style}) {
  * A table whose header repeats on each page.
  *
  * @param {object} props
- * @param {Array<{header: string, formatCell: Function, getRate?: Function}>} props.columns
+ * @param {Array<{header: string, formatCell: Function, getRate?: Function, isWide?: boolean}>} props.columns
  *   `getRate` adds a compliance bar.
  * @param {object[]} props.rows A row with `isTotal` is bold.
  */

@@ -48,9 +48,14 @@ export function FacilitySections({facilities, text}) {
             rows={facilities.lowestRated}
             columns={[
               {header: t('name'), formatCell: row => row.name},
-              {header: t('zone'), formatCell: row => row.zoneName},
+              {
+                header: t('zone'),
+                isWide: true,
+                formatCell: row => row.zoneName,
+              },
               {
                 header: t('filter.status.label'),
+                isWide: true,
                 formatCell: row => t(`cleanliness.${row.cleanlinessStatus}`),
               },
               ...ratingColumns,

@@ -33,6 +33,7 @@ function listMeasureColumns(text) {
   return listMeasures(text).map(({id, label, formatValue}) => ({
     id,
     header: label,
+    isWide: id === 'medianResolutionSeconds',
     formatCell: row => formatValue(row.summary),
     getRate: id === 'complianceRate' ? row => row.summary[id] : undefined,
   }));
@@ -113,7 +114,7 @@ export function ReportSections({data: {metrics, heatmap, zones}, text}) {
         )}
       </View>
       <SummaryTables metrics={metrics} text={text} />
-      <Section title={t('zones.all')} isSplittable>
+      <Section title={t('zones.all')} isLong>
         <Table
           rows={[...metrics.zones, totalRow]}
           columns={[

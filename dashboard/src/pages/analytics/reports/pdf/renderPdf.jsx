@@ -23,7 +23,10 @@ function Scope({data: {query, zones, metrics}, text}) {
     [t('filter.period')]: describePeriod(query, text),
     [t('filter.zoneId.label')]:
       zones.length > 0 && zones.length <= maxNamedZoneCount
-        ? zones.map(zone => zone.properties.name).join(', ')
+        ? zones
+            .map(zone => zone.properties.name)
+            .sort()
+            .join(', ')
         : t('filter.zoneId.summary', {count: zones.length}),
     [t('filter.category.label')]:
       query.category.map(name => t(`category.${name}`)).join(', ') ||

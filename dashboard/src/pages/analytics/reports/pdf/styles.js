@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 42,
     color: printColors.text,
     fontSize: 9,
+    wordSpacing: 0.8,
   },
   brand: {color: printColors.success, fontSize: 12, fontWeight: 700},
   title: {marginTop: 4, fontSize: 21, fontWeight: 700},
@@ -65,7 +66,8 @@ export const styles = StyleSheet.create({
     borderColor: printColors.rule,
   },
   cell: {flex: 1, paddingLeft: 6, textAlign: 'right'},
-  firstCell: {flex: 2},
+  wideCell: {flex: 1.5},
+  firstCell: {flex: 2.4},
   barCell: {
     flex: 2,
     flexDirection: 'row',
