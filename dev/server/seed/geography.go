@@ -55,8 +55,8 @@ var eventZoneCenter = cityCenter.offset(2500, -3000)
 // ward, so that the borders are irregular and neighbors share them exactly.
 func (g *generator) createZones(ctx context.Context) error {
 	var sites []position
-	for east := -7600.0; east <= 7600; east += 380 {
-		for north := -7600.0; north <= 7600; north += 380 {
+	for east := -8000.0; east <= 8000; east += 380 {
+		for north := -8000.0; north <= 8000; north += 380 {
 			sites = append(sites, g.pickPosition(cityCenter.offset(east, north), 110))
 		}
 	}
@@ -80,7 +80,7 @@ func (g *generator) createZones(ctx context.Context) error {
 			ORDER BY ST_Point(lon, lat, 4326) <-> ST_Centroid(cells.shape) LIMIT 1
 		) AS nearest
 		WHERE ST_Centroid(cells.shape) <-> ST_Point($8, $7, 4326) < (
-			SELECT 0.054 + 0.006 * sin(3 * bearing + 1) + 0.003 * sin(7 * bearing)
+			SELECT 0.057 + 0.005 * sin(3 * bearing + 1) + 0.003 * sin(7 * bearing)
 			FROM ST_Azimuth(ST_Point($8, $7, 4326), ST_Centroid(cells.shape)) AS bearing
 		)
 		GROUP BY nearest.id, nearest.name`,
@@ -140,7 +140,7 @@ func listAreas() []area {
 	var areas []area
 	for wardIndex, current := range wards {
 		for index, name := range current.areaNames {
-			distanceMeters := 720.0
+			distanceMeters := 620.0
 			if index == 0 {
 				distanceMeters = 90
 			}
