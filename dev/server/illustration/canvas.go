@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"image"
 	"image/color"
+	"image/draw"
 	"math"
 	"strconv"
 	"strings"
@@ -11,7 +12,10 @@ import (
 	"golang.org/x/image/vector"
 )
 
-const curveSegmentCount = 12
+const (
+	curveSegmentCount = 12
+	minSnappedSide    = 14
+)
 
 type point struct{ x, y float64 }
 
@@ -96,6 +100,13 @@ func (c canvas) fillPolygon(fill color.NRGBA, points ...point) {
 }
 
 func (c canvas) fillRect(fill color.NRGBA, x, y, width, height float64) {
+	// A large upright rectangle needs no anti-aliasing, and rasterizing it would dominate the time.
+	if c.xAxis.y == 0 && min(width, height) >= minSnappedSide {
+		from, to := c.project(point{x, y}), c.project(point{x + width, y + height})
+		bounds := image.Rect(int(math.Round(from.x)), int(math.Round(from.y)), int(math.Round(to.x)), int(math.Round(to.y)))
+		draw.Draw(c.image, bounds, image.NewUniform(fill), image.Point{}, draw.Over)
+		return
+	}
 	c.fillPolygon(fill, point{x, y}, point{x + width, y}, point{x + width, y + height}, point{x, y + height})
 }
 
