@@ -1888,7 +1888,6 @@ components:
         - trend
         - zones
         - categories
-        - workers
       properties:
         generatedAt:
           type: string
@@ -1917,9 +1916,13 @@ components:
           description: The categories that have a report, most reports first.
           items:
             $ref: "#/components/schemas/CategoryMetrics"
-        workers:
+    WorkerRanking:
+      type: object
+      required:
+        - items
+      properties:
+        items:
           type: array
-          description: The 10 workers with the most completions.
           items:
             $ref: "#/components/schemas/WorkerMetrics"
     CleanlinessCounts:
@@ -5081,6 +5084,29 @@ paths:
                 $ref: "#/components/schemas/ReportMetrics"
         default:
           $ref: "#/components/responses/Problem"
+  /metrics/workers:
+    get:
+      operationId: getWorkerMetrics
+      summary: List the 10 workers who completed the most tasks of the matching reports
+      tags:
+        - metrics
+      x-roles:
+        - supervisor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/ReportZoneIds"
+        - $ref: "#/components/parameters/ReportCategories"
+        - $ref: "#/components/parameters/ReportFromDate"
+        - $ref: "#/components/parameters/ReportToDate"
+      responses:
+        "200":
+          description: The workers, most completions first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkerRanking"
+        default:
+          $ref: "#/components/responses/Problem"
   /metrics/facilities:
     get:
       operationId: getFacilityMetrics
@@ -5105,7 +5131,8 @@ paths:
     get:
       operationId: getAttendanceMetrics
       summary: Count the workers who started a shift on each day
-      description: Covers at most the last 31 days of the period, up to today.
+      description: Covers at most the last 31 days of the period, from the first shift
+        ever to today.
       tags:
         - metrics
       x-roles:
