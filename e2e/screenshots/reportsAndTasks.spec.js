@@ -1,60 +1,22 @@
-import {readFileSync} from 'node:fs';
-import {getButton, getVisibleText, openTab} from '../support/appFlows';
+import {getButton, getVisibleText} from '../support/appFlows';
+import {captureVariants, openCapturePhone} from '../support/capturePhone';
 import {moveNorth} from '../support/city';
-import {expect, saveScreenshot, test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 
-const variants = {
-  en: {display: {language: 'en'}},
-  'hi-320-largest-contrast': {
-    width: 320,
-    display: {language: 'hi', textSize: 'largest', highContrast: true},
-  },
-};
-
-/** Returns the text of `namespace:dotted.key`. */
-function readText(language, key) {
-  const [namespace, path] = key.split(':');
-  const texts = JSON.parse(
-    readFileSync(`app/src/languages/${language}/${namespace}.json`, 'utf8'),
-  );
-  return path.split('.').reduce((value, name) => value[name], texts);
-}
-
-for (const [variant, options] of Object.entries(variants)) {
-  const t = key => readText(options.display.language, key);
-
-  /** Opens a phone with shortcuts that take translation keys. */
-  async function openCapturePhone(openPhone, phoneOptions) {
-    const phone = await openPhone({...options, ...phoneOptions});
-    const {page} = phone;
-    return {
-      phone,
-      page,
-      press: key => getButton(page, t(key)).last().click(),
-      choose: key => page.getByRole('radio', {name: t(key)}).click(),
-      openRow: category =>
-        getButton(
-          page,
-          new RegExp(`^${t(`common:categories.${category}`)}`),
-        ).click(),
-      /** Captures the screen once the text of `key` is in view and no toast covers it. */
-      async capture(name, key) {
-        await getVisibleText(page, t(key)).last().scrollIntoViewIfNeeded();
-        await expect(page.getByRole('status')).toHaveCount(0);
-        await saveScreenshot(page, `app/${variant}/${name}`);
-      },
-    };
-  }
-
+for (const variant of Object.keys(captureVariants)) {
   test.describe(variant, () => {
     test('New report', async ({city, openPhone}) => {
       await city.addReport(moveNorth(city.center, 20), await city.addCitizen());
-      const {phone, page, press, choose, capture} = await openCapturePhone(
-        openPhone,
-        {session: city.citizen, position: city.center, locationMode: 'no_fix'},
-      );
+      const {phone, page, t, press, choose, openTab, capture} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.citizen,
+          position: city.center,
+          locationMode: 'no_fix',
+        });
 
-      await openTab(page, t('common:tabs.report'));
+      const viewportSize = page.viewportSize();
+
+      await openTab('report');
       await capture('new-report-locating', 'newReport:location.locating');
       await phone.setLocationMode('fix');
       await press('newReport:send');
@@ -80,6 +42,16 @@ for (const [variant, options] of Object.entries(variants)) {
         'new-report-voice-offline',
         'newReport:location.placedByYou',
       );
+      await press('newReport:description');
+      await page
+        .getByLabel(t('newReport:description'))
+        .fill(t('reports:empty.message'));
+      await phone.showKeyboard();
+      await page
+        .getByLabel(t('newReport:description'))
+        .scrollIntoViewIfNeeded();
+      await capture('new-report-keyboard', 'newReport:send');
+      await page.setViewportSize(viewportSize);
       await press('newReport:send');
       await capture('report-waiting', 'reports:saved.title');
     });
@@ -90,12 +62,16 @@ for (const [variant, options] of Object.entries(variants)) {
         camera: 'denied',
         microphone: 'denied',
       };
-      const {page, press, capture} = await openCapturePhone(openPhone, {
-        session: city.citizen,
-        permissions,
-      });
+      const {page, press, openTab, capture} = await openCapturePhone(
+        openPhone,
+        variant,
+        {
+          session: city.citizen,
+          permissions,
+        },
+      );
 
-      await openTab(page, t('common:tabs.report'));
+      await openTab('report');
       await capture('new-report-denied', 'newReport:location.deniedMessage');
       await press('newReport:location.choose');
       await expect(page.getByRole('progressbar')).toHaveCount(0);
@@ -103,13 +79,14 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('A report outside every zone', async ({city, openPhone}) => {
-      const {phone, page, press, choose, capture} = await openCapturePhone(
-        openPhone,
-        {session: city.citizen, position: moveNorth(city.center, 5000)},
-      );
+      const {phone, page, t, press, choose, openTab, capture} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.citizen,
+          position: moveNorth(city.center, 5000),
+        });
 
       await phone.setOffline();
-      await openTab(page, t('common:tabs.report'));
+      await openTab('report');
       await press('media:gallery');
       await choose('common:categories.other');
       await press('newReport:send');
@@ -123,12 +100,13 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('My reports and Report detail', async ({city, openPhone}) => {
-      const {phone, page, press, openRow, capture} = await openCapturePhone(
-        openPhone,
-        {session: city.citizen, position: city.center},
-      );
-      await openTab(page, t('common:tabs.me'));
-      await getButton(page, new RegExp(`^${t('reports:title')}`)).click();
+      const {phone, page, t, press, pressRow, openTab, capture} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.citizen,
+          position: city.center,
+        });
+      await openTab('me');
+      await pressRow('reports:title');
       await capture('my-reports-empty', 'reports:empty.title');
 
       const followed = await city.addReport(
@@ -151,7 +129,7 @@ for (const [variant, options] of Object.entries(variants)) {
       await city.resolveReport(await city.addReport());
       await capture('my-reports', 'reports:verify.question');
 
-      await openRow('garbage_pile');
+      await pressRow('common:categories.garbage_pile');
       await capture('report-resolved', 'reports:verify.yes');
       await press('reports:verify.no');
       await capture('report-reopen', 'reports:reopen.title');
@@ -165,7 +143,7 @@ for (const [variant, options] of Object.entries(variants)) {
         ['other', 'report-rejected', 'reports:rejected'],
         ['dirty_toilet', 'report-followed', 'reports:following.title'],
       ]) {
-        await openRow(category);
+        await pressRow(`common:categories.${category}`);
         await capture(name, key);
         await press('common:actions.back');
       }
@@ -174,12 +152,13 @@ for (const [variant, options] of Object.entries(variants)) {
     });
 
     test('Tasks and Shift', async ({city, openPhone}) => {
-      const {phone, page, press, openRow, capture} = await openCapturePhone(
-        openPhone,
-        {session: city.worker, position: moveNorth(city.center, 240)},
-      );
+      const {phone, page, press, pressRow, openTab, capture} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.worker,
+          position: moveNorth(city.center, 240),
+        });
       await capture('tasks-empty', 'tasks:empty.title');
-      await openTab(page, t('common:tabs.shift'));
+      await openTab('shift');
       await capture('shift-empty', 'shifts:history');
       await press('shifts:start');
       await capture('shift-open', 'shifts:end');
@@ -203,8 +182,8 @@ for (const [variant, options] of Object.entries(variants)) {
           description: 'The skip has not been emptied for three days.',
         }),
       );
-      await openTab(page, t('common:tabs.tasks'));
-      await openRow('garbage_pile');
+      await openTab('tasks');
+      await pressRow('common:categories.garbage_pile');
       await press('tasks:steps.start');
       await expect(page.getByText(/24\d/).last()).toBeInViewport();
       await capture('task-too-far', 'tasks:steps.start');
@@ -222,12 +201,26 @@ for (const [variant, options] of Object.entries(variants)) {
       await capture('task-done', 'tasks:ended.done');
       await press('common:actions.back');
       await capture('tasks-offline', 'tasks:assigned');
-      await openTab(page, t('common:tabs.shift'));
+      await openTab('shift');
       await press('shifts:end');
       await press('shifts:endDialog.confirm');
       await capture('shift-waiting', 'outbox:waiting');
       await getButton(page, /\. 3|। 3/).click();
       await capture('outbox', 'outbox:sendNow');
+    });
+
+    test("The seeded worker's tasks and shifts", async ({
+      server,
+      openPhone,
+    }) => {
+      const session = await server.signIn('worker@example.test');
+      const {openTab, capture} = await openCapturePhone(openPhone, variant, {
+        session,
+      });
+
+      await capture('tasks', 'tasks:assigned');
+      await openTab('shift');
+      await capture('shifts', 'shifts:history');
     });
   });
 }

@@ -7,7 +7,11 @@ import {getColor} from '../../styles/theme';
 import {Text, Touchable} from '../base';
 import {Photo} from './Photo';
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  label: {left: spacing.sm, bottom: spacing.sm},
+  hiddenCount: {right: spacing.sm, top: spacing.sm},
+});
 
 const Band = styled.View`
   height: 200px;
@@ -17,8 +21,6 @@ const Band = styled.View`
 
 const Tag = styled.View`
   position: absolute;
-  bottom: ${spacing.sm}px;
-  ${({$side}) => $side}: ${spacing.sm}px;
   padding: 3px 10px;
   border-radius: ${radii.pill}px;
   background-color: ${getColor('textOnAccent')};
@@ -55,12 +57,12 @@ export function PhotoHero({photos}) {
           }>
           <Photo uri={uri} iconSize={40} style={styles.fill} />
           {label ? (
-            <Tag $side="left">
+            <Tag style={styles.label}>
               <Text variant="captionStrong">{label}</Text>
             </Tag>
           ) : null}
           {index === 1 && hiddenCount > 0 && (
-            <Tag $side="right">
+            <Tag style={styles.hiddenCount}>
               <Text variant="captionStrong">{`+${hiddenCount}`}</Text>
             </Tag>
           )}

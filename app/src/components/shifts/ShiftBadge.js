@@ -7,7 +7,7 @@ import {useShifts} from '../../hooks/useShifts';
 import {Badge, Touchable} from '../base';
 
 const Target = styled(Touchable)`
-  max-width: 60%;
+  max-width: 70%;
   min-height: ${sizes.touchTarget}px;
   justify-content: center;
 `;

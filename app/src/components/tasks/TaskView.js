@@ -1,8 +1,9 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'styled-components/native';
 import {useDevice} from '../../hooks/useDevice';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {usePosition} from '../../hooks/usePosition';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useTaskActions} from '../../hooks/useTaskActions';
@@ -62,6 +63,7 @@ export function TaskView({query}) {
   const task = query.currentData;
   const actions = useTaskActions(task);
   const nowMs = useServerNow();
+  const isCompact = useIsCompact();
   const scrollRef = useRef(null);
   const isActive = !isTaskEnded(task) && task.availableActions.length > 0;
   const draftPhoto =
@@ -69,17 +71,21 @@ export function TaskView({query}) {
   const afterPhotoUrl = draftPhoto
     ? files.getUri(draftPhoto)
     : task.afterPhotoUrl;
+  const dueBadge = isActive && (
+    <Column>
+      <DueBadge dueAt={task.report.dueAt} nowMs={nowMs} />
+    </Column>
+  );
+
+  // Each step adds a photo or a status, both of which are at the top.
+  useEffect(() => {
+    scrollRef.current.scrollTo({y: 0});
+  }, [task.status, draftPhoto]);
 
   return (
     <Screen
       title={t('detailTitleWithReference', {reference: task.report.reference})}
-      headerRight={
-        isActive && (
-          <Column>
-            <DueBadge dueAt={task.report.dueAt} nowMs={nowMs} />
-          </Column>
-        )
-      }
+      headerRight={!isCompact && dueBadge}
       isPadded={false}
       footer={isActive && <TaskFooter task={task} actions={actions} />}
       scrollRef={scrollRef}
@@ -91,6 +97,7 @@ export function TaskView({query}) {
           afterPhotoUrl,
         }}
         badge={<TaskStatusBadge task={task} />}>
+        {isCompact && dueBadge}
         <StaleNotice query={query} />
         <TaskStatusNotices task={task} />
         {draftPhoto && <CompletionFields task={task} actions={actions} />}

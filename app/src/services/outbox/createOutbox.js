@@ -32,15 +32,11 @@ export function createOutbox({device, api, onDelivered}) {
 
   const getServerTimeMs = () => Date.now() + store.getState().clockOffsetMs;
 
-  /** A file that cannot be deleted now is deleted at sign-out. */
-  const deleteFiles = items =>
-    Promise.allSettled(
-      items.flatMap(listFiles).map(file => files.deleteFile(file)),
-    );
-
   async function discard(itemId) {
     const {items} = await store.removeItem(itemId);
-    await deleteFiles(items.filter(item => item.id === itemId));
+    const itemFiles = items.filter(({id}) => id === itemId).flatMap(listFiles);
+    // A file that cannot be deleted now is deleted at sign-out.
+    await Promise.allSettled(itemFiles.map(file => files.deleteFile(file)));
   }
 
   async function completeItem(item, result) {
@@ -49,8 +45,8 @@ export function createOutbox({device, api, onDelivered}) {
   }
 
   /**
-   * Makes `userId` the owner and allows sending, also after a 401. The items of
-   * any other user are erased.
+   * Makes `userId` the owner and allows sending, also after a 401. The items and
+   * files of any other user are erased.
    */
   async function activate(userId) {
     sender.pause();
@@ -58,8 +54,8 @@ export function createOutbox({device, api, onDelivered}) {
       userId,
       items: state.userId === userId ? state.items : [],
     }));
-    if (previousState.userId !== userId) {
-      await deleteFiles(previousState.items);
+    if (previousState.userId && previousState.userId !== userId) {
+      await files.deleteAllFiles();
     }
     sender.resume();
   }
