@@ -1,7 +1,9 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
 import {View} from 'react-native';
 import {GoogleMap} from '../map/GoogleMap';
 
+const mockAnimateToRegion = jest.fn();
 const mockSetCoordinates = jest.fn();
 
 jest.mock('react-native-maps', () => {
@@ -11,7 +13,11 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({setCoordinates: mockSetCoordinates}));
     return <MockView {...props} />;
   }
-  return {__esModule: true, default: MockView, Marker};
+  function MapView({ref, ...props}) {
+    useImperativeHandle(ref, () => ({animateToRegion: mockAnimateToRegion}));
+    return <MockView {...props} />;
+  }
+  return {__esModule: true, default: MapView, Marker};
 });
 jest.useFakeTimers();
 
@@ -58,6 +64,19 @@ test('a movement reports the new region', () => {
     lat: 21.2,
     lon: 79.1,
   });
+});
+
+test('only the last move requested before the map is ready takes place', () => {
+  const ref = createRef();
+  render(createMap({ref}));
+  ref.current.animateToRegion({...region, lat: 22});
+  ref.current.animateToRegion({...region, lat: 23});
+
+  emitEvent('Map', 'mapReady');
+
+  expect(mockAnimateToRegion.mock.calls).toEqual([
+    [expect.objectContaining({latitude: 23})],
+  ]);
 });
 
 test('a dropped marker returns when the caller keeps its position', () => {

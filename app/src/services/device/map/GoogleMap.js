@@ -40,13 +40,29 @@ export function GoogleMap({
   onRegionChange,
 }) {
   const mapRef = useRef(null);
+  const isReadyRef = useRef(false);
+  const pendingRegionRef = useRef(null);
   const colors = isHighContrast ? themes.highContrast : themes.default;
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
 
-  useImperativeHandle(ref, () => ({
-    animateToRegion: region =>
-      mapRef.current.animateToRegion(toNativeRegion(region)),
-  }));
+  // The native map cannot move its camera before it is ready.
+  function animateToRegion(region) {
+    if (isReadyRef.current) {
+      mapRef.current.animateToRegion(toNativeRegion(region));
+    } else {
+      pendingRegionRef.current = region;
+    }
+  }
+
+  useImperativeHandle(ref, () => ({animateToRegion}));
+
+  function handleReady() {
+    isReadyRef.current = true;
+    onRegionChange?.(pendingRegionRef.current ?? initialRegion);
+    if (pendingRegionRef.current) {
+      animateToRegion(pendingRegionRef.current);
+    }
+  }
 
   function handlePress({nativeEvent}) {
     // A press on a marker also reaches the map.
@@ -71,7 +87,7 @@ export function GoogleMap({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onPress={handlePress}
-        onMapReady={() => onRegionChange?.(initialRegion)}
+        onMapReady={handleReady}
         onRegionChangeComplete={region =>
           onRegionChange?.(toMapRegion(region))
         }>
@@ -95,7 +111,11 @@ export function GoogleMap({
           <GoogleMapMarker marker={createUserMarker(userPosition, colors)} />
         )}
         {markers.map(marker => (
-          <GoogleMapMarker key={marker.id} marker={marker} />
+          // A change of theme remounts the marker, which rasterizes it again.
+          <GoogleMapMarker
+            key={`${marker.id} ${isHighContrast}`}
+            marker={marker}
+          />
         ))}
       </MapView>
     </View>
