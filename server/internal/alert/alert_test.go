@@ -54,6 +54,7 @@ func (c city) reload(alert api.Alert) api.Alert {
 }
 
 func TestAlertGoesToNearestCenterByHaversineDistance(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	actual := city.raise(buildInput(apitest.CityCenter))
@@ -63,6 +64,7 @@ func TestAlertGoesToNearestCenterByHaversineDistance(t *testing.T) {
 }
 
 func TestAlertOutsideEveryZoneIsAccepted(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	actual := city.raise(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
@@ -71,6 +73,7 @@ func TestAlertOutsideEveryZoneIsAccepted(t *testing.T) {
 }
 
 func TestAlertWithoutPositionGoesToCenterNearestHomeArea(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.citizen.Patch("/me", map[string]any{"homeAreaId": city.CreateArea("Hill", farPoint).ID}).RequireSuccess()
 
@@ -78,16 +81,19 @@ func TestAlertWithoutPositionGoesToCenterNearestHomeArea(t *testing.T) {
 }
 
 func TestAlertWithoutPositionGoesToChosenCenter(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	assert.Equal(t, &city.farCenter.ID, city.raise(api.AlertInput{HelpCenterID: &city.farCenter.ID}).HelpCenterID)
 }
 
 func TestAlertWithoutPositionOrHomeAreaAsksForCenter(t *testing.T) {
+	t.Parallel()
 	newCity(t).citizen.Post("/alerts", api.AlertInput{}).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeHelpCenterRequired)
 }
 
 func TestAlertInDeploymentWithoutCenterIsRecordedAsFailed(t *testing.T) {
+	t.Parallel()
 	citizen := apitest.NewServer(t).CreateUser(api.RoleCitizen)
 
 	actual := apitest.Decode[api.Alert](citizen.Post("/alerts", buildInput(apitest.CityCenter)))
@@ -97,6 +103,7 @@ func TestAlertInDeploymentWithoutCenterIsRecordedAsFailed(t *testing.T) {
 }
 
 func TestAlertIsHiddenFromOtherUsers(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 
@@ -113,6 +120,7 @@ func (c city) reachLimit() (latest api.Alert) {
 }
 
 func TestFourthAlertIsRefusedWithThePreviousOne(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	latest := city.reachLimit()
 
@@ -124,6 +132,7 @@ func TestFourthAlertIsRefusedWithThePreviousOne(t *testing.T) {
 }
 
 func TestAlertLimitEndsTenMinutesAfterTheFirst(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.reachLimit()
 	city.Clock.Advance(7 * time.Minute)
@@ -132,6 +141,7 @@ func TestAlertLimitEndsTenMinutesAfterTheFirst(t *testing.T) {
 }
 
 func TestAlertLimitHoldsUnderConcurrentRequests(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	actual := apitest.SendConcurrently(16, func(int) *apitest.Response {

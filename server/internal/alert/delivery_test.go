@@ -17,6 +17,7 @@ import (
 )
 
 func TestAlertIsSentOnlyOnceTheGatewayAccepts(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 
@@ -27,6 +28,7 @@ func TestAlertIsSentOnlyOnceTheGatewayAccepts(t *testing.T) {
 }
 
 func TestAlertSMSBody(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.Exec(`UPDATE users SET phone = '+919000000001' WHERE id = $1`, city.citizen.ID)
 	approximateInput := buildInput(apitest.CityCenter)
@@ -51,6 +53,7 @@ func TestAlertSMSBody(t *testing.T) {
 }
 
 func TestAlertUsesTheUrgentQueue(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.raise(buildInput(apitest.CityCenter))
 
@@ -58,6 +61,7 @@ func TestAlertUsesTheUrgentQueue(t *testing.T) {
 }
 
 func TestAlertIsRetriedAfterGatewayFailure(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 	city.SMS.SetError(errors.New("gateway is down"))
@@ -71,6 +75,7 @@ func TestAlertIsRetriedAfterGatewayFailure(t *testing.T) {
 }
 
 func TestAlertFailsAfterFiveMinutesOfGatewayFailure(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 	city.SMS.SetError(errors.New("gateway is down"))
@@ -82,6 +87,7 @@ func TestAlertFailsAfterFiveMinutesOfGatewayFailure(t *testing.T) {
 }
 
 func TestAlertFailsAtOnceWithoutSMSProvider(t *testing.T) {
+	t.Parallel()
 	city := newCity(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.SMS = nil })
 	alert := city.raise(buildInput(apitest.CityCenter))
 
@@ -91,6 +97,7 @@ func TestAlertFailsAtOnceWithoutSMSProvider(t *testing.T) {
 }
 
 func TestAlertLostByTheQueueIsRecovered(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.raise(buildInput(apitest.CityCenter))
 	city.Queue.Flush()
@@ -101,6 +108,7 @@ func TestAlertLostByTheQueueIsRecovered(t *testing.T) {
 }
 
 func TestAlertLeasedByCrashedServerIsSentWhenTheLeaseEnds(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.raise(buildInput(apitest.CityCenter))
 	city.Exec(`UPDATE alerts SET leased_until = $1`, city.Clock.Now().Add(20*time.Second))
@@ -114,6 +122,7 @@ func TestAlertLeasedByCrashedServerIsSentWhenTheLeaseEnds(t *testing.T) {
 }
 
 func TestConcurrentJobsSendAlertOnce(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 	deliver := city.Alerts.Jobs()[0].Handle

@@ -26,6 +26,7 @@ func listAlertIDs(client *apitest.Client, query string) []uuid.UUID {
 }
 
 func TestSupervisorsSeeOwnZonesAndAlertsOutsideEveryZone(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	insideAlert := city.raise(buildInput(apitest.CityCenter))
 	outsideAlert := city.raise(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
@@ -35,6 +36,7 @@ func TestSupervisorsSeeOwnZonesAndAlertsOutsideEveryZone(t *testing.T) {
 }
 
 func TestAlertRecordHasCallbackContactAndAddress(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.raise(buildInput(apitest.CityCenter))
 
@@ -45,6 +47,7 @@ func TestAlertRecordHasCallbackContactAndAddress(t *testing.T) {
 }
 
 func TestListAlertsFiltersByAcknowledgement(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	admin := city.CreateUser(api.RoleAdmin)
 	acknowledge(admin, city.raise(buildInput(apitest.CityCenter))).RequireSuccess()
@@ -55,6 +58,7 @@ func TestListAlertsFiltersByAcknowledgement(t *testing.T) {
 }
 
 func TestNewAlertReachesSupervisorLive(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	connection := city.CreateUser(api.RoleSupervisor, city.zone.ID).ConnectLive()
 
@@ -64,6 +68,7 @@ func TestNewAlertReachesSupervisorLive(t *testing.T) {
 }
 
 func TestCallerSeesAcknowledgement(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 
@@ -73,6 +78,7 @@ func TestCallerSeesAcknowledgement(t *testing.T) {
 }
 
 func TestRepeatedAcknowledgementNotifiesCallerOnce(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert, admin := city.raise(buildInput(apitest.CityCenter)), city.CreateUser(api.RoleAdmin)
 
@@ -84,6 +90,7 @@ func TestRepeatedAcknowledgementNotifiesCallerOnce(t *testing.T) {
 }
 
 func TestAcknowledgedAlertIsStillSent(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	acknowledge(city.CreateUser(api.RoleAdmin), city.raise(buildInput(apitest.CityCenter))).RequireSuccess()
 
@@ -93,6 +100,7 @@ func TestAcknowledgedAlertIsStillSent(t *testing.T) {
 }
 
 func TestSupervisorOfOtherZoneCannotAcknowledge(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	alert := city.raise(buildInput(apitest.CityCenter))
 

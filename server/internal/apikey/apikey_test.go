@@ -23,6 +23,7 @@ func callOpen311(server *apitest.Server, key string) int {
 }
 
 func TestKeyIsStoredNowhereInPlainText(t *testing.T) {
+	t.Parallel()
 	server, _, issued := issueKey(t)
 
 	storedText := apitest.QueryValue[string](server, `
@@ -35,6 +36,7 @@ func TestKeyIsStoredNowhereInPlainText(t *testing.T) {
 }
 
 func TestListShowsLastUse(t *testing.T) {
+	t.Parallel()
 	server, admin, issued := issueKey(t)
 
 	require.Equal(t, http.StatusOK, callOpen311(server, issued.Key))
@@ -44,6 +46,7 @@ func TestListShowsLastUse(t *testing.T) {
 }
 
 func TestRevokedKeyIsRefused(t *testing.T) {
+	t.Parallel()
 	server, admin, issued := issueKey(t)
 
 	admin.Delete("/api-keys/" + issued.ID.String()).RequireSuccess()

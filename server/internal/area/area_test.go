@@ -31,6 +31,7 @@ func listAreaNames(client *apitest.Client, query string) []string {
 }
 
 func TestListAreas(t *testing.T) {
+	t.Parallel()
 	_, admin := newCity(t)
 	for _, testCase := range []struct {
 		name, query string
@@ -49,12 +50,14 @@ func TestListAreas(t *testing.T) {
 }
 
 func TestListAreasRequiresBothCoordinates(t *testing.T) {
+	t.Parallel()
 	_, admin := newCity(t)
 
 	admin.Get("/areas?lat=12.97").RequireFieldError("lon", api.FieldErrorCodeRequired)
 }
 
 func TestCreateAreaOutsideEveryZoneIsRefused(t *testing.T) {
+	t.Parallel()
 	_, admin := newCity(t)
 
 	admin.Post("/areas", api.AreaInput{Name: "Delhi", Lat: 28.6, Lon: 77.2}).
@@ -62,6 +65,7 @@ func TestCreateAreaOutsideEveryZoneIsRefused(t *testing.T) {
 }
 
 func TestUpdateAreaMovesItToTheZoneOfItsCenter(t *testing.T) {
+	t.Parallel()
 	server, admin := newCity(t)
 	area := server.CreateArea("Lakeside", apitest.CityCenter)
 	otherZone := server.CreateSquareZone("North Ward", geo.Point{Lat: 14, Lon: 77}, 1000)
@@ -72,6 +76,7 @@ func TestUpdateAreaMovesItToTheZoneOfItsCenter(t *testing.T) {
 }
 
 func TestDeleteAreaRemovesIt(t *testing.T) {
+	t.Parallel()
 	server, admin := newCity(t)
 	path := "/areas/" + server.CreateArea("Lakeside", apitest.CityCenter).ID.String()
 
@@ -81,6 +86,7 @@ func TestDeleteAreaRemovesIt(t *testing.T) {
 }
 
 func TestDeleteHomeAreaNamesItsResidents(t *testing.T) {
+	t.Parallel()
 	server, admin := newCity(t)
 	area := server.CreateArea("Lakeside", apitest.CityCenter)
 	admin.Patch("/me", map[string]any{"homeAreaId": area.ID}).RequireSuccess()

@@ -12,6 +12,7 @@ import (
 )
 
 func TestCitationsArePublic(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateUser(api.RoleAdmin).
 		Post("/citations", map[string]any{"title": " Toilet survey ", "issuer": "BBMP", "publishedOn": "2025-04-01"}).RequireSuccess()
@@ -24,6 +25,7 @@ func TestCitationsArePublic(t *testing.T) {
 }
 
 func TestUpdateCitationReplacesItsFields(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	expected := server.CreateCitation("Draft")
 	expected.Title, expected.Reference = "Final", "Order 12/2026"
@@ -35,6 +37,7 @@ func TestUpdateCitationReplacesItsFields(t *testing.T) {
 }
 
 func TestDeleteCitationRemovesIt(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	admin := server.CreateUser(api.RoleAdmin)
 
@@ -44,6 +47,7 @@ func TestDeleteCitationRemovesIt(t *testing.T) {
 }
 
 func TestDeleteCitedCitationNamesItsUsages(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	admin, citation := server.CreateUser(api.RoleAdmin), server.CreateCitation("Directory")
 	admin.Post("/help-centers", api.HelpCenterInput{Name: "Control room", Phone: "1533", SmsNumber: "9876543210", SourceID: &citation.ID}).

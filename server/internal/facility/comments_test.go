@@ -31,6 +31,7 @@ func (c city) setHidden(commentPath string, isHidden bool) {
 }
 
 func TestDetailHasLatestTenComments(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	for index := range 11 {
 		city.addComment(fmt.Sprint("Comment ", index))
@@ -45,6 +46,7 @@ func TestDetailHasLatestTenComments(t *testing.T) {
 }
 
 func TestDetailDoesNotIdentifyRaters(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.citizen.Post(city.path+"/ratings", api.RatingInput{Stars: 3, Comment: new("No soap")}).RequireSuccess()
 
@@ -56,6 +58,7 @@ func TestDetailDoesNotIdentifyRaters(t *testing.T) {
 }
 
 func TestCommentShowsItsPhoto(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	var photo bytes.Buffer
 	require.NoError(t, png.Encode(&photo, image.NewRGBA(image.Rect(0, 0, 64, 64))))
@@ -67,6 +70,7 @@ func TestCommentShowsItsPhoto(t *testing.T) {
 }
 
 func TestFlagCountsOncePerUser(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addComment("Fine")
 	commentPath := city.addComment("Spam")
@@ -81,6 +85,7 @@ func TestFlagCountsOncePerUser(t *testing.T) {
 }
 
 func TestDetailMarksCommentThatCallerFlagged(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	city.citizen.Post(city.addComment("Spam")+"/flag", nil).RequireSuccess()
@@ -89,6 +94,7 @@ func TestDetailMarksCommentThatCallerFlagged(t *testing.T) {
 }
 
 func TestHiddenCommentLeavesDetailButKeepsItsStars(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	city.setHidden(city.addComment("Spam"), true)
@@ -99,6 +105,7 @@ func TestHiddenCommentLeavesDetailButKeepsItsStars(t *testing.T) {
 }
 
 func TestHiddenCommentCanBeRestored(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	commentPath := city.addComment("No soap")
 	city.setHidden(commentPath, true)
@@ -110,6 +117,7 @@ func TestHiddenCommentCanBeRestored(t *testing.T) {
 }
 
 func TestKeepingCommentClearsItsFlags(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	commentPath := city.addComment("No soap")
 	city.citizen.Post(commentPath+"/flag", nil).RequireSuccess()

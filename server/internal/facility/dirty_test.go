@@ -17,6 +17,7 @@ func (c city) getCleaningReportID() *uuid.UUID {
 }
 
 func TestSupervisorIsToldOnceWhenRatingsTurnFacilityDirty(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
 	city.rate(4, 1)
@@ -28,6 +29,7 @@ func TestSupervisorIsToldOnceWhenRatingsTurnFacilityDirty(t *testing.T) {
 }
 
 func TestConcurrentLowRatingsTellSupervisorOnce(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
 
@@ -39,6 +41,7 @@ func TestConcurrentLowRatingsTellSupervisorOnce(t *testing.T) {
 }
 
 func TestManualDirtyStatusCreatesCleaningReportUnderAutomaticAssignment(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.admin.Put("/zones/"+city.zone.ID.String(), api.ZoneInput{Name: city.zone.Name, AutoAssign: new(true)}).RequireSuccess()
 
@@ -48,6 +51,7 @@ func TestManualDirtyStatusCreatesCleaningReportUnderAutomaticAssignment(t *testi
 }
 
 func TestDeleteFacilityWithUnresolvedCleaningReportIsRefused(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.admin.Post(city.path+"/cleaning-report", nil).RequireSuccess()
 

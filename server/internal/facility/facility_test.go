@@ -68,6 +68,7 @@ func (c city) insertRandomFacilities(facilityCount int, sideDegrees float64) {
 }
 
 func TestDetailHasDescriptionAndSource(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	source := city.CreateCitation("Toilet survey")
 	features := []api.AccessibilityFeature{api.AccessibilityFeatureWheelchair, api.AccessibilityFeatureBraille}
@@ -84,11 +85,13 @@ func TestDetailHasDescriptionAndSource(t *testing.T) {
 }
 
 func TestCreateFacilityOutsideEveryZoneIsRefused(t *testing.T) {
+	t.Parallel()
 	newCity(t).admin.Post("/facilities", api.FacilityInput{Type: api.FacilityTypeToilet, Name: "Delhi", Lat: 28.6, Lon: 77.2}).
 		RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeOutsideCoverage)
 }
 
 func TestDeleteUnratedFacilityRemovesItsRow(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	city.admin.Delete(city.path).RequireSuccess()
@@ -97,6 +100,7 @@ func TestDeleteUnratedFacilityRemovesItsRow(t *testing.T) {
 }
 
 func TestDeleteRatedFacilityArchivesIt(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(4)
 
@@ -107,6 +111,7 @@ func TestDeleteRatedFacilityArchivesIt(t *testing.T) {
 }
 
 func TestFacilityTableFilters(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(1)
 	eventZone := city.CreateSquareZone("Fairground", apitest.OffsetPoint(apitest.CityCenter, 2000, 0), 100)

@@ -16,7 +16,7 @@ import (
 	"saaf.app/server/internal/translation"
 )
 
-// PublicPagePath, followed by an id, is the path that the QR code of a facility opens.
+// PublicPagePath precedes the id in the path that the QR code of a facility opens.
 const PublicPagePath = "/f/"
 
 var (

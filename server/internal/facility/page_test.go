@@ -16,6 +16,7 @@ func (c city) getPublicURL() string {
 }
 
 func TestQRCodeURLOpensPublicPageWithStatusAndAppLink(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(3)
 
@@ -28,6 +29,7 @@ func TestQRCodeURLOpensPublicPageWithStatusAndAppLink(t *testing.T) {
 }
 
 func TestPublicPageUsesLanguageOfThePhone(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	response := city.NewAnonymousClient().WithHeader("Accept-Language", "hi-IN").Get(city.getPublicURL())
@@ -36,6 +38,7 @@ func TestPublicPageUsesLanguageOfThePhone(t *testing.T) {
 }
 
 func TestPublicPageEscapesFacilityName(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	facility := city.CreateFacility("<b>Gate</b>", apitest.CityCenter)
 
@@ -45,6 +48,7 @@ func TestPublicPageEscapesFacilityName(t *testing.T) {
 }
 
 func TestPublicPageOfUnknownFacilitySaysSo(t *testing.T) {
+	t.Parallel()
 	client := newCity(t).NewAnonymousClient()
 	for _, id := range []string{uuid.NewString(), "not-an-id"} {
 		response := client.Get("/f/" + id)

@@ -14,6 +14,7 @@ import (
 )
 
 func TestStatusFollowsAverageOfLastTenRatings(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	for _, testCase := range []struct {
 		name       string
@@ -38,6 +39,7 @@ func TestStatusFollowsAverageOfLastTenRatings(t *testing.T) {
 }
 
 func TestStatusBecomesUnknownAfter48Hours(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(5)
 	city.Clock.Advance(48*time.Hour - time.Second)
@@ -49,6 +51,7 @@ func TestStatusBecomesUnknownAfter48Hours(t *testing.T) {
 }
 
 func TestAverageCoversAllRatings(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(5)
 	city.Clock.Advance(100 * time.Hour)
@@ -61,6 +64,7 @@ func TestAverageCoversAllRatings(t *testing.T) {
 }
 
 func TestManualStatusOutlastsOlderRatings(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(1)
 
@@ -71,6 +75,7 @@ func TestManualStatusOutlastsOlderRatings(t *testing.T) {
 }
 
 func TestNewerRatingEndsManualStatus(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.setStatus(api.CleanlinessStatusClean)
 
@@ -80,6 +85,7 @@ func TestNewerRatingEndsManualStatus(t *testing.T) {
 }
 
 func TestClearingManualStatusRestoresRatedStatus(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rate(3)
 	city.setStatus(api.CleanlinessStatusClean)
@@ -94,6 +100,7 @@ func (c city) rateAsCitizen() *apitest.Response {
 }
 
 func TestSecondRatingWithin24HoursIsRefused(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rateAsCitizen().RequireSuccess()
 	city.Clock.Advance(24*time.Hour - time.Second)
@@ -104,6 +111,7 @@ func TestSecondRatingWithin24HoursIsRefused(t *testing.T) {
 }
 
 func TestSecondRatingAfter24HoursIsAccepted(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.rateAsCitizen().RequireSuccess()
 	city.Clock.Advance(24 * time.Hour)
@@ -112,6 +120,7 @@ func TestSecondRatingAfter24HoursIsAccepted(t *testing.T) {
 }
 
 func TestDetailSaysWhenCallerMayRateAgain(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	rating := apitest.Decode[api.Rating](city.rateAsCitizen())
@@ -120,6 +129,7 @@ func TestDetailSaysWhenCallerMayRateAgain(t *testing.T) {
 }
 
 func TestRepeatedIdempotencyKeyReplaysRatingBeforeTheLimit(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.citizen = city.citizen.WithIdempotencyKey("queued-rating")
 	expected := apitest.Decode[api.Rating](city.rateAsCitizen())
@@ -128,6 +138,7 @@ func TestRepeatedIdempotencyKeyReplaysRatingBeforeTheLimit(t *testing.T) {
 }
 
 func TestRatingLimitHoldsUnderConcurrentRequests(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	actual := apitest.SendConcurrently(16, func(int) *apitest.Response { return city.rateAsCitizen() })
@@ -136,6 +147,7 @@ func TestRatingLimitHoldsUnderConcurrentRequests(t *testing.T) {
 }
 
 func TestConcurrentRatingsAreAllCounted(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	apitest.SendConcurrently(16, func(int) *apitest.Response {
@@ -146,6 +158,7 @@ func TestConcurrentRatingsAreAllCounted(t *testing.T) {
 }
 
 func TestRatingOfDeletedFacilitySaysRemoved(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.admin.Delete(city.path).RequireSuccess()
 
@@ -153,6 +166,7 @@ func TestRatingOfDeletedFacilitySaysRemoved(t *testing.T) {
 }
 
 func TestRatingRefusesInvalidInput(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	for _, testCase := range []struct {
 		field    string
@@ -163,8 +177,6 @@ func TestRatingRefusesInvalidInput(t *testing.T) {
 		{"comment", api.FieldErrorCodeTooLong, api.RatingInput{Stars: 3, Comment: new(strings.Repeat("क", 501))}},
 		{"photoUrls", api.FieldErrorCodeTooMany, api.RatingInput{Stars: 3, PhotoUrls: &[]string{"a", "b", "c"}}},
 	} {
-		t.Run(testCase.field, func(t *testing.T) {
-			city.citizen.Post(city.path+"/ratings", testCase.input).RequireFieldError(testCase.field, testCase.expected)
-		})
+		city.citizen.Post(city.path+"/ratings", testCase.input).RequireFieldError(testCase.field, testCase.expected)
 	}
 }

@@ -28,6 +28,7 @@ func listFacilityIDs(facilities []api.Facility) []uuid.UUID {
 }
 
 func TestNearestFacilitiesMatchHaversineOrderWithAnyFilter(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(300, 0.05)
 	allFacilities := apitest.ListAllItems[api.Facility](city.citizen, "/facilities?limit=200")
@@ -56,6 +57,7 @@ func TestNearestFacilitiesMatchHaversineOrderWithAnyFilter(t *testing.T) {
 }
 
 func TestNearestFacilitiesHaveNoRadiusLimit(t *testing.T) {
+	t.Parallel()
 	delhi := geo.Point{Lat: 28.6, Lon: 77.2}
 
 	actual := apitest.Decode[api.FacilityPage](newCity(t).citizen.Get("/facilities?lat=28.6&lon=77.2")).Items
@@ -65,6 +67,7 @@ func TestNearestFacilitiesHaveNoRadiusLimit(t *testing.T) {
 }
 
 func TestPagingReturnsEachCoincidentFacilityOnce(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(24, 0)
 
@@ -74,6 +77,7 @@ func TestPagingReturnsEachCoincidentFacilityOnce(t *testing.T) {
 }
 
 func TestFacilitiesWithoutPositionAreSortedByName(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	last, first := city.CreateFacility("Zoo", apitest.CityCenter), city.CreateFacility("bus stand", apitest.CityCenter)
 
@@ -88,6 +92,7 @@ func (c city) getMap(center geo.Point, halfSideDegrees float64, query string) ap
 }
 
 func TestMapOf10000FacilitiesHasFewMarkersThatCountThemAll(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(9999, 0.009)
 
@@ -102,6 +107,7 @@ func TestMapOf10000FacilitiesHasFewMarkersThatCountThemAll(t *testing.T) {
 }
 
 func TestMapClustersStayTheSameWhilePanning(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(200, 0.004)
 	countByCluster := func(center geo.Point) map[string]int {
@@ -116,6 +122,7 @@ func TestMapClustersStayTheSameWhilePanning(t *testing.T) {
 }
 
 func TestMapShowsLoneFacilityBesideClusters(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(50, 0)
 	loneFacility := city.CreateFacility("Lake", apitest.OffsetPoint(apitest.CityCenter, 500, 0))
@@ -124,6 +131,7 @@ func TestMapShowsLoneFacilityBesideClusters(t *testing.T) {
 }
 
 func TestMapDoesNotClusterFewMatches(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.insertRandomFacilities(100, 0)
 
@@ -134,6 +142,7 @@ func TestMapDoesNotClusterFewMatches(t *testing.T) {
 }
 
 func TestMapRefusesInvertedViewport(t *testing.T) {
+	t.Parallel()
 	newCity(t).citizen.Get("/facilities/map?minLat=13&maxLat=12&minLon=77&maxLon=78").RequireFieldError("maxLat", api.FieldErrorCodeOutOfRange)
 }
 
@@ -163,6 +172,20 @@ func BenchmarkListNearestOf150000(b *testing.B) {
 			}
 			slices.Sort(durations)
 			b.ReportMetric(durations[len(durations)*95/100].Seconds()*1000, "p95-ms")
+		})
+	}
+}
+
+func BenchmarkGetMapOf150000(b *testing.B) {
+	city := newCity(b)
+	city.insertRandomFacilities(140_000, 0.3)
+	city.insertRandomFacilities(10_000, 0.009)
+	city.Exec(`VACUUM ANALYZE facilities`)
+	for name, halfSideDegrees := range map[string]float64{"10,000 in 1 km": 0.005, "whole city": 0.15} {
+		b.Run(name, func(b *testing.B) {
+			for b.Loop() {
+				city.getMap(apitest.CityCenter, halfSideDegrees, "")
+			}
 		})
 	}
 }

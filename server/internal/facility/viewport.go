@@ -86,6 +86,8 @@ func (s *Service) listGridCells(
 		FROM facilities f
 		WHERE f.lat >= $2 AND f.lat < $3 AND f.lon >= $4 AND f.lon < $5 AND `+filter.buildSQL()+`
 		GROUP BY 1, 2`,
+		// This mode plans each call. A cached plan assumes a few rows, and sorts a whole city to group it.
+		pgx.QueryExecModeCacheDescribe,
 		cellDegrees,
 		floorToCell(viewport.MinLat), floorToCell(viewport.MaxLat)+cellDegrees,
 		floorToCell(viewport.MinLon), floorToCell(viewport.MaxLon)+cellDegrees)

@@ -20,6 +20,7 @@ func listCenters(server *apitest.Server) []api.HelpCenter {
 }
 
 func TestHelpCentersArePublic(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	expected := server.CreateHelpCenter("Control room", centerPhone, apitest.CityCenter)
 
@@ -27,6 +28,7 @@ func TestHelpCentersArePublic(t *testing.T) {
 }
 
 func TestUpdateHelpCenterNormalizesNumbers(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	center := server.CreateHelpCenter("Control room", centerPhone, apitest.CityCenter)
 
@@ -38,6 +40,7 @@ func TestUpdateHelpCenterNormalizesNumbers(t *testing.T) {
 }
 
 func TestCreateHelpCenterNamesTheInvalidField(t *testing.T) {
+	t.Parallel()
 	admin := apitest.NewServer(t).CreateUser(api.RoleAdmin)
 	for _, testCase := range []struct {
 		field    string
@@ -49,13 +52,12 @@ func TestCreateHelpCenterNamesTheInvalidField(t *testing.T) {
 		{"smsNumber", api.FieldErrorCodeInvalid, api.HelpCenterInput{Name: "A", Phone: "112", SmsNumber: "112"}},
 		{"sourceId", api.FieldErrorCodeUnknownReference, api.HelpCenterInput{Name: "A", Phone: "112", SmsNumber: centerPhone, SourceID: new(uuid.New())}},
 	} {
-		t.Run(testCase.field, func(t *testing.T) {
-			admin.Post("/help-centers", testCase.input).RequireFieldError(testCase.field, testCase.expected)
-		})
+		admin.Post("/help-centers", testCase.input).RequireFieldError(testCase.field, testCase.expected)
 	}
 }
 
 func TestTestSMSReachesTheCenter(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	center := server.CreateHelpCenter("Control room", centerPhone, apitest.CityCenter)
 
@@ -68,6 +70,7 @@ func TestTestSMSReachesTheCenter(t *testing.T) {
 }
 
 func TestTestSMSReportsGatewayFailure(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	center := server.CreateHelpCenter("Control room", centerPhone, apitest.CityCenter)
 	server.SMS.SetError(errors.New("gateway is down"))
@@ -85,12 +88,14 @@ func newCenterWithPendingAlert(t *testing.T) (server *apitest.Server, admin *api
 }
 
 func TestDeleteHelpCenterWithPendingAlertIsRefused(t *testing.T) {
+	t.Parallel()
 	_, admin, alert := newCenterWithPendingAlert(t)
 
 	admin.Delete("/help-centers/"+alert.HelpCenterID.String()).RequireProblem(http.StatusConflict, api.ErrorCodeInUse)
 }
 
 func TestDeleteHelpCenterWithPastAlertArchivesIt(t *testing.T) {
+	t.Parallel()
 	server, admin, alert := newCenterWithPendingAlert(t)
 	server.RunJobs()
 

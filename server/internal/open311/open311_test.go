@@ -62,6 +62,7 @@ func requireError(t *testing.T, response *apitest.Response, expectedStatus int, 
 }
 
 func TestEveryCallNeedsAPIKey(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	report := gateway.Citizen.SubmitReport(apitest.CityCenter)
 	for _, path := range []string{"discovery", "v2/services", "v2/services/other", "v2/requests", "v2/requests/" + report.ID.String()} {
@@ -71,6 +72,7 @@ func TestEveryCallNeedsAPIKey(t *testing.T) {
 }
 
 func TestDiscoveryLeadsToAServiceForEachCategory(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	contract, err := api.LoadContract()
 	require.NoError(t, err)
@@ -88,12 +90,14 @@ func TestDiscoveryLeadsToAServiceForEachCategory(t *testing.T) {
 }
 
 func TestServiceDefinitionHasNoAttributes(t *testing.T) {
+	t.Parallel()
 	actual := newGateway(t).client.Get("/open311/v2/services/water_leak.json")
 
 	assert.JSONEq(t, `{"service_code": "water_leak", "attributes": []}`, string(actual.Body))
 }
 
 func TestErrorIsXMLWhenXMLWasRequested(t *testing.T) {
+	t.Parallel()
 	actual := decodeXML[struct {
 		XMLName xml.Name `xml:"errors"`
 		Code    int      `xml:"error>code"`

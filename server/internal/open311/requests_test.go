@@ -33,6 +33,7 @@ func (g gateway) getRequest(id uuid.UUID) jsonRequest {
 }
 
 func TestCreatedRequestReachesTheSupervisor(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 
 	actual := gateway.Supervisor.GetReport(gateway.createRequest())
@@ -42,6 +43,7 @@ func TestCreatedRequestReachesTheSupervisor(t *testing.T) {
 }
 
 func TestRequestClosesWhenItsReportIsResolved(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	id := gateway.createRequest()
 	require.Equal(t, "open", gateway.getRequest(id)["status"])
@@ -52,6 +54,7 @@ func TestRequestClosesWhenItsReportIsResolved(t *testing.T) {
 }
 
 func TestRequestHasGeoReportFieldsAndNoIdentity(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	report := gateway.CreateAssignedReport()
 
@@ -74,6 +77,7 @@ func TestRequestHasGeoReportFieldsAndNoIdentity(t *testing.T) {
 }
 
 func TestXMLPreservesDescription(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	expected := "नाली <जाम> & \"overflowing\"\nsince Monday"
 	id := decodeXML[xmlRequests](t, gateway.postRequest(".xml", url.Values{"description": {expected}})).ID
@@ -84,6 +88,7 @@ func TestXMLPreservesDescription(t *testing.T) {
 }
 
 func TestCreateRequestNamesTheInvalidArgument(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	for _, testCase := range []struct {
 		name, argument, value string
@@ -110,6 +115,7 @@ func TestCreateRequestNamesTheInvalidArgument(t *testing.T) {
 }
 
 func TestListRequestsFilters(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	oldID := gateway.createRequest().String()
 	gateway.Clock.Advance(100 * 24 * time.Hour)
@@ -139,6 +145,7 @@ func TestListRequestsFilters(t *testing.T) {
 }
 
 func TestListRequestsNamesTheInvalidArgument(t *testing.T) {
+	t.Parallel()
 	gateway := newGateway(t)
 	for query, expectedText := range map[string]string{
 		"status=pending":        "status",

@@ -16,7 +16,7 @@ import (
 	"saaf.app/server/internal/translation"
 )
 
-// CalendarPath, followed by an area's id and ".ics", is the path of that area's iCalendar feed.
+// CalendarPath precedes "{areaId}.ics" in the path of an area's iCalendar feed.
 const CalendarPath = "/calendars/"
 
 const (

@@ -32,6 +32,7 @@ func getText(t *testing.T, event ical.Event, propertyName string) string {
 }
 
 func TestFeedHasTheSameCollectionsAsTheSchedule(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(body{"validFrom": "2026-03-02", "validTo": "2026-03-15"})
 	city.addSlot(body{"validFrom": "2026-03-02", "validTo": "2026-03-15", "weekday": 6, "recurrence": "nth_weekday", "weeksOfMonth": []int{2}})
@@ -50,6 +51,7 @@ func TestFeedHasTheSameCollectionsAsTheSchedule(t *testing.T) {
 }
 
 func TestMovedCollectionKeepsItsUID(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(body{"validFrom": "2026-03-03", "validTo": "2026-03-03"})
 	expected := getText(t, readFeed(t, city)[0], ical.PropUID)
@@ -60,6 +62,7 @@ func TestMovedCollectionKeepsItsUID(t *testing.T) {
 }
 
 func TestFeedPreservesLongTextWithSpecialCharacters(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.area = city.CreateArea("पुराना शहर, गली नंबर 4; मंदिर के पीछे \\ बड़ा बाज़ार\nEND:VEVENT", apitest.CityCenter)
 	city.addSlot(nil)
@@ -68,6 +71,7 @@ func TestFeedPreservesLongTextWithSpecialCharacters(t *testing.T) {
 }
 
 func TestFeedUsesLanguageOfTheSubscriber(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 	city.admin.Patch("/me", body{"language": "hi"}).RequireSuccess()
@@ -76,6 +80,7 @@ func TestFeedUsesLanguageOfTheSubscriber(t *testing.T) {
 }
 
 func TestFeedOfUnknownAreaIsNotFound(t *testing.T) {
+	t.Parallel()
 	response := newCity(t).NewAnonymousClient().Get("/calendars/" + uuid.NewString() + ".ics")
 
 	assert.Equal(t, http.StatusNotFound, response.Status)

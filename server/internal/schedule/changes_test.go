@@ -11,6 +11,7 @@ import (
 )
 
 func TestHolidayChangeAffectsOnlyItsDate(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 	changePath := "/schedule-changes/" + city.addChange(body{"date": "2026-01-01"}).ID.String()
@@ -37,6 +38,7 @@ func TestHolidayChangeAffectsOnlyItsDate(t *testing.T) {
 }
 
 func TestMovedCollectionIsExplainedOnBothDays(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 	city.addChange(body{"date": "2026-03-03", "movedTo": "2026-03-04"})
@@ -49,6 +51,7 @@ func TestMovedCollectionIsExplainedOnBothDays(t *testing.T) {
 }
 
 func TestNarrowestChangeWins(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 	city.addChange(body{"date": "2026-03-03"})
@@ -59,6 +62,7 @@ func TestNarrowestChangeWins(t *testing.T) {
 }
 
 func TestDeleteChangeRestoresRegularDate(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 
@@ -68,6 +72,7 @@ func TestDeleteChangeRestoresRegularDate(t *testing.T) {
 }
 
 func TestChangesAreListedLatestDateFirst(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	later, earlier := city.addChange(body{"date": "2026-03-04"}), city.addChange(body{"date": "2026-03-03", "areaId": city.area.ID})
 
@@ -75,6 +80,7 @@ func TestChangesAreListedLatestDateFirst(t *testing.T) {
 }
 
 func TestCreateChangeNamesTheInvalidField(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addChange(body{"date": "2026-03-03"})
 	for _, testCase := range []struct {
@@ -87,9 +93,7 @@ func TestCreateChangeNamesTheInvalidField(t *testing.T) {
 		{"zoneId", api.FieldErrorCodeInvalid, body{"date": "2026-03-04", "zoneId": city.area.ZoneID, "areaId": city.area.ID}},
 		{"zoneId", api.FieldErrorCodeUnknownReference, body{"date": "2026-03-04", "zoneId": uuid.New()}},
 	} {
-		t.Run(testCase.field, func(t *testing.T) {
-			testCase.change["reason"] = "Holi"
-			city.admin.Post("/schedule-changes", testCase.change).RequireFieldError(testCase.field, testCase.expected)
-		})
+		testCase.change["reason"] = "Holi"
+		city.admin.Post("/schedule-changes", testCase.change).RequireFieldError(testCase.field, testCase.expected)
 	}
 }

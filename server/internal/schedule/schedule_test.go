@@ -70,6 +70,7 @@ func (c city) listCollectionDates() []string {
 }
 
 func TestScheduleHas14DaysFromTodayInTheDeploymentTimeZone(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.Clock.Set(time.Date(2026, time.March, 2, 19, 0, 0, 0, time.UTC))
 
@@ -81,6 +82,7 @@ func TestScheduleHas14DaysFromTodayInTheDeploymentTimeZone(t *testing.T) {
 }
 
 func TestEarlySlotStaysOnItsWeekdayWithReminderTheDayBefore(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(nil)
 
@@ -92,6 +94,7 @@ func TestEarlySlotStaysOnItsWeekdayWithReminderTheDayBefore(t *testing.T) {
 }
 
 func TestDaylightSavingKeepsWallClockTimes(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	newYork, err := time.LoadLocation("America/New_York")
 	require.NoError(t, err)
@@ -109,6 +112,7 @@ type fixedClock time.Time
 func (c fixedClock) Now() time.Time { return time.Time(c) }
 
 func TestCollectionsOfOneDayAreOrderedByTime(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.addSlot(body{"startTime": "09:30"})
 	city.addSlot(body{"startTime": "09:05"})
@@ -117,6 +121,7 @@ func TestCollectionsOfOneDayAreOrderedByTime(t *testing.T) {
 }
 
 func TestSlotRecurrence(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	city.Clock.Advance(21 * 24 * time.Hour)
 	slotPath := "/slots/" + city.addSlot(nil).ID.String()
@@ -145,6 +150,7 @@ func TestSlotRecurrence(t *testing.T) {
 }
 
 func TestScheduleCitesEachSourceOnce(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	source := city.CreateCitation("Route chart")
 	city.addSlot(body{"sourceId": source.ID})
@@ -154,10 +160,12 @@ func TestScheduleCitesEachSourceOnce(t *testing.T) {
 }
 
 func TestScheduleOfUnknownAreaIsNotFound(t *testing.T) {
+	t.Parallel()
 	newCity(t).admin.Get("/schedule?areaId="+uuid.NewString()).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestCreateSlotNamesTheInvalidField(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	for _, testCase := range []struct {
 		field     string
@@ -170,13 +178,12 @@ func TestCreateSlotNamesTheInvalidField(t *testing.T) {
 		{"weeksOfMonth", api.FieldErrorCodeInvalid, body{"weeksOfMonth": []int{1}}},
 		{"areaId", api.FieldErrorCodeUnknownReference, body{"areaId": uuid.New()}},
 	} {
-		t.Run(testCase.field, func(t *testing.T) {
-			city.admin.Post("/slots", city.buildSlot(testCase.overrides)).RequireFieldError(testCase.field, testCase.expected)
-		})
+		city.admin.Post("/slots", city.buildSlot(testCase.overrides)).RequireFieldError(testCase.field, testCase.expected)
 	}
 }
 
 func TestSlotsAreListedByWeekdayAndTime(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 	third, second, first := city.addSlot(body{"weekday": 3}), city.addSlot(body{"startTime": "11:00"}), city.addSlot(nil)
 
@@ -186,6 +193,7 @@ func TestSlotsAreListedByWeekdayAndTime(t *testing.T) {
 }
 
 func TestDeleteSlotRemovesItsCollections(t *testing.T) {
+	t.Parallel()
 	city := newCity(t)
 
 	city.admin.Delete("/slots/" + city.addSlot(nil).ID.String()).RequireSuccess()

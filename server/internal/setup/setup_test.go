@@ -10,6 +10,7 @@ import (
 )
 
 func TestChecklistCountsEachKindOfRow(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	zone := server.CreateZone()
 	server.CreateFacility("Market Toilet", apitest.CityCenter)

@@ -14,6 +14,7 @@ import (
 )
 
 func TestEveryLanguageHasEveryKey(t *testing.T) {
+	t.Parallel()
 	expected := slices.Sorted(maps.Keys(translation.Catalogs[0].Texts))
 	for _, catalog := range translation.Catalogs {
 		assert.Equal(t, expected, slices.Sorted(maps.Keys(catalog.Texts)), catalog.Language)
@@ -21,6 +22,7 @@ func TestEveryLanguageHasEveryKey(t *testing.T) {
 }
 
 func TestSelectCatalog(t *testing.T) {
+	t.Parallel()
 	for _, testCase := range []struct {
 		name, query, acceptLanguage string
 		expected                    api.Language

@@ -21,6 +21,7 @@ func locate(server *apitest.Server, point geo.Point) api.GeocodedPoint {
 }
 
 func TestPointOutsideEveryZoneIsRefused(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 
@@ -31,6 +32,7 @@ func TestPointOutsideEveryZoneIsRefused(t *testing.T) {
 }
 
 func TestBorderPointIsInside(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	zone := server.CreateZone()
 
@@ -38,6 +40,7 @@ func TestBorderPointIsInside(t *testing.T) {
 }
 
 func TestSmallestOverlappingZoneWins(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 	eventZone := server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
@@ -47,6 +50,7 @@ func TestSmallestOverlappingZoneWins(t *testing.T) {
 }
 
 func TestAddressNamesFacilityWithin150Meters(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 	server.CreateArea("Old Town", apitest.CityCenter)
@@ -57,6 +61,7 @@ func TestAddressNamesFacilityWithin150Meters(t *testing.T) {
 }
 
 func TestAddressNamesNearestArea(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 	server.CreateArea("Far Colony", apitest.OffsetPoint(apitest.CityCenter, 900, 0))
@@ -66,6 +71,7 @@ func TestAddressNamesNearestArea(t *testing.T) {
 }
 
 func TestAddressIsTheZoneIfItHasNoArea(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 	server.CreateArea("Old Town", apitest.OffsetPoint(apitest.CityCenter, 200, 0))

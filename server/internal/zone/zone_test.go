@@ -18,6 +18,7 @@ func buildZoneBody(polygonType, coordinates string) map[string]any {
 }
 
 func TestCreateZoneAppliesDefaultSettings(t *testing.T) {
+	t.Parallel()
 	admin := apitest.NewServer(t).CreateUser(api.RoleAdmin)
 
 	actual := apitest.Decode[api.Zone](admin.Post("/zones", buildZoneBody("Polygon", `[[[77,12],[78,12],[78,13],[77,12]]]`)))
@@ -29,6 +30,7 @@ func TestCreateZoneAppliesDefaultSettings(t *testing.T) {
 }
 
 func TestCreateZoneNormalizesPolygon(t *testing.T) {
+	t.Parallel()
 	admin := apitest.NewServer(t).CreateUser(api.RoleAdmin)
 	for name, coordinates := range map[string]string{
 		"Z coordinates": `[[[77,12,900],[78,12,900],[78,13,900],[77,12,900]]]`,
@@ -43,6 +45,7 @@ func TestCreateZoneNormalizesPolygon(t *testing.T) {
 }
 
 func TestCreateZoneRepairsSelfIntersection(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	bowTie := buildZoneBody("Polygon", `[[[77,12],[78,13],[78,12],[77,13],[77,12]]]`)
 
@@ -53,6 +56,7 @@ func TestCreateZoneRepairsSelfIntersection(t *testing.T) {
 }
 
 func TestCreateZoneRefusesUnusablePolygon(t *testing.T) {
+	t.Parallel()
 	admin := apitest.NewServer(t).CreateUser(api.RoleAdmin)
 	for _, testCase := range []struct {
 		name, polygonType, coordinates string
@@ -67,19 +71,21 @@ func TestCreateZoneRefusesUnusablePolygon(t *testing.T) {
 		{"no ring", "MultiPolygon", `[[]]`, api.FieldErrorCodeInvalidPolygon},
 		{"half the globe", "Polygon", `[[[-90,0],[90,0],[0,50]]]`, api.FieldErrorCodeInvalidPolygon},
 	} {
-		t.Run(testCase.name, func(t *testing.T) {
+		t.Run(testCase.name, func(*testing.T) {
 			admin.Post("/zones", buildZoneBody(testCase.polygonType, testCase.coordinates)).RequireFieldError("polygon", testCase.expected)
 		})
 	}
 }
 
 func TestCreateZoneRequiresPolygon(t *testing.T) {
+	t.Parallel()
 	admin := apitest.NewServer(t).CreateUser(api.RoleAdmin)
 
 	admin.Post("/zones", api.ZoneInput{Name: "Ward 1"}).RequireFieldError("polygon", api.FieldErrorCodeRequired)
 }
 
 func TestCreateZoneWithBlankNameStoresNothing(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	input := api.ZoneInput{Name: "  ", Polygon: apitest.BuildSquare(apitest.CityCenter, 100)}
 
@@ -89,6 +95,7 @@ func TestCreateZoneWithBlankNameStoresNothing(t *testing.T) {
 }
 
 func TestUpdateZoneKeepsOmittedValues(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	expected := server.CreateZone()
 	expected.Name, expected.AutoAssign = "Renamed", true
@@ -100,6 +107,7 @@ func TestUpdateZoneKeepsOmittedValues(t *testing.T) {
 }
 
 func TestListZonesGivesSupervisorOnlyOwnZones(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	ownZone := server.CreateZone()
 	server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
@@ -119,6 +127,7 @@ func getFacilityZoneID(server *apitest.Server) uuid.UUID {
 }
 
 func TestCreateEventZoneTakesOverItsFacilities(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateZone()
 	server.CreateFacility("Gate 1", apitest.CityCenter)
@@ -129,6 +138,7 @@ func TestCreateEventZoneTakesOverItsFacilities(t *testing.T) {
 }
 
 func TestMoveEventZoneReturnsItsFacilitiesToTheWard(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	ward, eventZone := server.CreateZone(), server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
 	server.CreateFacility("Gate 1", apitest.CityCenter)
@@ -140,6 +150,7 @@ func TestMoveEventZoneReturnsItsFacilitiesToTheWard(t *testing.T) {
 }
 
 func TestDeleteEventZoneReturnsItsFacilitiesToTheWard(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	ward, eventZone := server.CreateZone(), server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
 	server.CreateFacility("Gate 1", apitest.CityCenter)
@@ -151,6 +162,7 @@ func TestDeleteEventZoneReturnsItsFacilitiesToTheWard(t *testing.T) {
 }
 
 func TestDeleteZoneInUseNamesItsUsagesAndKeepsIt(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	zone, admin := server.CreateZone(), server.CreateUser(api.RoleAdmin)
 	server.CreateArea("Old Town", apitest.CityCenter)
@@ -163,6 +175,7 @@ func TestDeleteZoneInUseNamesItsUsagesAndKeepsIt(t *testing.T) {
 }
 
 func TestDeleteZoneWithOnlyHistoryArchivesIt(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	zone, admin := server.CreateZone(), server.CreateUser(api.RoleAdmin)
 	alert := apitest.Decode[api.Alert](admin.Post("/alerts", api.AlertInput{Lat: &apitest.CityCenter.Lat, Lon: &apitest.CityCenter.Lon}))
@@ -175,6 +188,7 @@ func TestDeleteZoneWithOnlyHistoryArchivesIt(t *testing.T) {
 }
 
 func TestDeleteZoneIsAudited(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	zone, admin := server.CreateZone(), server.CreateUser(api.RoleAdmin)
 
