@@ -20,6 +20,8 @@ for (const [variant, {language, theme, width}] of Object.entries(variants)) {
     const dashboard = await openDashboard(path, {token, language, theme});
     const {page} = dashboard;
     await page.setViewportSize({width, height: 880});
+    // A map fits its bounds when it loads, not when the window changes size.
+    await page.reload();
     return {
       dashboard,
       /** Clicks the first button whose name contains the fixed part of `text`. */

@@ -75,6 +75,7 @@ export function AreaField({label, hint, error, value, onChange, ref}) {
       {controlProps => (
         <Popover
           id={popoverId}
+          className={styles.areaPicker}
           label={label}
           open={isOpen}
           onOpenChange={setIsOpen}

@@ -1,3 +1,11 @@
+.checkboxRow label {
+  gap: 6px;
+}
+
+.areaPicker input[type='search'] {
+  width: 100%;
+}
+
 .areaOption {
   display: grid;
   width: 100%;
