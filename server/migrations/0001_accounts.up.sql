@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS postgis;
-CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE users (
@@ -23,6 +22,7 @@ CREATE TABLE users (
 
 CREATE INDEX users_created_at_index ON users (created_at, id);
 CREATE INDEX users_staff_index ON users (role, created_at, id) WHERE role <> 'citizen';
+CREATE INDEX users_search_index ON users USING gin ((display_name || ' ' || coalesce(phone, email, '')) gin_trgm_ops);
 CREATE INDEX users_deletion_index ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 -- One row per code sent. Only the newest row of a destination can be verified;

@@ -70,8 +70,9 @@ func (l *writeLoad) postUntilAcknowledged(serverIndex int, user *apitest.Client,
 		request.url = l.servers[serverIndex%len(l.servers)].url + path
 		status, content := sendRequest(t.Context(), request)
 		if status != 0 && status != http.StatusServiceUnavailable {
-			assert.Less(t, status, http.StatusMultipleChoices, "POST %s: %s", path, content)
-			assert.NoError(t, json.Unmarshal(content, &created))
+			if status >= http.StatusMultipleChoices || json.Unmarshal(content, &created) != nil {
+				t.Errorf("POST %s returned %d: %s", path, status, content)
+			}
 			break
 		}
 		l.retryCount.Add(1)

@@ -37,7 +37,7 @@ func TestSIGTERMFinishesTheRunningRequestAndExitsCleanly(t *testing.T) {
 	}()
 	<-isSending
 
-	assert.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
 	assert.Eventually(t, func() bool { return !server.isReady() }, waitTimeout, pollInterval)
 	close(canFinish)
 

@@ -55,8 +55,8 @@ func buildUserConditions(params api.ListUsersParams) database.Conditions {
 		if phone, err := contact.NormalizePhone(search); err == nil {
 			search = phone
 		}
-		conditions.Add("display_name ILIKE %[1]s OR email ILIKE %[1]s OR phone LIKE %[1]s",
-			database.BuildContainsPattern(search))
+		// The expression is that of users_search_index.
+		conditions.Add("(display_name || ' ' || coalesce(phone, email, '')) ILIKE %s", database.BuildContainsPattern(search))
 	}
 	return conditions
 }

@@ -65,7 +65,7 @@ func OpenDatabase(ctx context.Context, config config.Config) (*database.DB, erro
 // NewRouter returns the HTTP handler of the services.
 func NewRouter(services *Services, metrics *telemetry.Metrics, dashboardFiles fs.FS) (http.Handler, error) {
 	routes := services.listRoutes()
-	dashboardHandler := dashboard.NewHandler(dashboardFiles, services.Config.MapStyleURL)
+	dashboardHandler := dashboard.NewHandler(dashboardFiles, services.Config.PublicURL, services.Config.MapStyleURL)
 	for _, pattern := range []string{"GET /", "GET /dashboard", "GET /dashboard/*"} {
 		routes[pattern] = dashboardHandler
 	}

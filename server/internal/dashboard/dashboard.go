@@ -29,8 +29,9 @@ func GetEmbeddedFiles() fs.FS {
 }
 
 // NewHandler serves files under /dashboard/, and the index page for the paths of the client's router.
-func NewHandler(files fs.FS, mapStyleURL string) http.Handler {
-	policy := buildContentSecurityPolicy(mapStyleURL)
+// The pages may load images, audio and data from the origins of sourceURLs.
+func NewHandler(files fs.FS, sourceURLs ...string) http.Handler {
+	policy := buildContentSecurityPolicy(sourceURLs)
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		name, hasPrefix := strings.CutPrefix(request.URL.Path, pathPrefix)
 		switch {
@@ -54,11 +55,14 @@ func NewHandler(files fs.FS, mapStyleURL string) http.Handler {
 }
 
 // buildContentSecurityPolicy allows WebAssembly and data URLs, which the PDF renderer loads.
-func buildContentSecurityPolicy(mapStyleURL string) string {
-	sources := "'self' data: blob:"
-	if parsed, err := url.Parse(mapStyleURL); err == nil && parsed.Host != "" {
-		sources += " " + parsed.Scheme + "://" + parsed.Host
+func buildContentSecurityPolicy(sourceURLs []string) string {
+	origins := []string{"'self'", "data:", "blob:"}
+	for _, sourceURL := range sourceURLs {
+		if parsed, err := url.Parse(sourceURL); err == nil && parsed.Host != "" {
+			origins = append(origins, parsed.Scheme+"://"+parsed.Host)
+		}
 	}
+	sources := strings.Join(origins, " ")
 	return strings.Join([]string{
 		"default-src 'self'",
 		"script-src 'self' 'wasm-unsafe-eval'",
@@ -67,7 +71,7 @@ func buildContentSecurityPolicy(mapStyleURL string) string {
 		"img-src " + sources,
 		"connect-src " + sources,
 		"font-src 'self' data:",
-		"media-src 'self' blob:",
+		"media-src " + sources,
 		"worker-src 'self' blob:",
 		"base-uri 'none'",
 		"frame-ancestors 'none'",

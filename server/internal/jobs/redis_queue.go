@@ -42,6 +42,8 @@ var (
 		name: "urgent", concurrency: 16, pollInterval: 50 * time.Millisecond,
 		maxRetryCount: 20, maxRetryDelay: 5 * time.Second,
 	}
+	// Recurring jobs recover alerts and escalate them, so they must not wait behind a backlog.
+	recurringPolicy = queuePolicy{name: "recurring", concurrency: 4, pollInterval: 500 * time.Millisecond}
 )
 
 // RedisQueue is a Queue on asynq that any number of servers can share.
@@ -79,7 +81,7 @@ func (q *RedisQueue) Enqueue(ctx context.Context, job Job) error {
 	} else if failedAt := q.failedAt.Load(); failedAt != nil && time.Since(*failedAt) < failureCooldown {
 		return ErrQueueUnavailable
 	}
-	err := q.enqueueTask(ctx, job, policy, asynq.MaxRetry(policy.maxRetryCount))
+	err := q.enqueueTask(ctx, job, policy)
 	if err != nil {
 		q.failedAt.Store(new(time.Now()))
 	}
@@ -107,7 +109,7 @@ func (q *RedisQueue) Run(ctx context.Context, definitions []Definition) error {
 		}
 		scheduler.Schedule(schedule, cron.FuncJob(func() { q.enqueueRecurring(ctx, definition.Type, schedule) }))
 	}
-	for _, policy := range []queuePolicy{defaultPolicy, urgentPolicy} {
+	for _, policy := range []queuePolicy{defaultPolicy, urgentPolicy, recurringPolicy} {
 		server := asynq.NewServer(q.redis, q.buildServerConfig(policy))
 		if err := server.Start(handlers); err != nil {
 			return fmt.Errorf("start the workers of queue %s: %w", policy.name, err)
@@ -128,15 +130,15 @@ func (q *RedisQueue) enqueueRecurring(ctx context.Context, jobType string, sched
 		period = interval.Delay
 	}
 	taskID := fmt.Sprintf("%s:%d", jobType, time.Now().Truncate(period).Unix())
-	err := q.enqueueTask(ctx, Job{Type: jobType}, defaultPolicy,
-		asynq.TaskID(taskID), asynq.Retention(2*period), asynq.MaxRetry(0))
+	err := q.enqueueTask(ctx, Job{Type: jobType}, recurringPolicy, asynq.TaskID(taskID), asynq.Retention(2*period))
 	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 		slog.WarnContext(ctx, "enqueue failed", "type", jobType, "error", err)
 	}
 }
 
 func (q *RedisQueue) enqueueTask(ctx context.Context, job Job, policy queuePolicy, options ...asynq.Option) error {
-	task := asynq.NewTask(job.Type, job.ID[:], asynq.Queue(q.getQueueName(policy)), asynq.Timeout(jobTimeout))
+	task := asynq.NewTask(job.Type, job.ID[:],
+		asynq.Queue(q.getQueueName(policy)), asynq.MaxRetry(policy.maxRetryCount), asynq.Timeout(jobTimeout))
 	_, err := q.client.EnqueueContext(ctx, task, options...)
 	return err
 }

@@ -72,7 +72,8 @@ func TestHindiMessageArrivesIntact(t *testing.T) {
 	require.NoError(t, err)
 	body, err := io.ReadAll(quotedprintable.NewReader(parsed.Body))
 	require.NoError(t, err)
-	assert.Equal(t, codeMessage, mail.Message{To: received.recipients[0], Subject: subject, Body: strings.TrimSpace(string(body))})
+	actual := mail.Message{To: received.recipients[0], Subject: subject, Body: strings.TrimSpace(string(body))}
+	assert.Equal(t, codeMessage, actual)
 }
 
 func TestRefusalIsAnErrorThatOmitsTheRecipient(t *testing.T) {

@@ -100,9 +100,8 @@ func validateBody(request *http.Request, body *openapi3.RequestBody, failures *f
 		return err
 	}
 	var value any
-	if json.Unmarshal(document, &value) != nil {
-		failures.add(bodyField, api.FieldErrorCodeInvalid, nil, "is not valid JSON")
-		return nil
+	if err := json.Unmarshal(document, &value); err != nil {
+		return apperror.InvalidField(bodyField, api.FieldErrorCodeInvalid, "body is not valid JSON: %v", err)
 	}
 	sanitizeValue(value, content.Schema.Value, nil, failures)
 	if err := content.Schema.Value.VisitJSON(value, schemaOptions...); err != nil {
