@@ -8,6 +8,7 @@ import (
 	"image/color"
 	"image/png"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -92,6 +93,8 @@ func TestBadFileIsRefused(t *testing.T) {
 	photo := apitest.EncodeJPEG(t, apitest.DrawScene(1, 400), 60)
 	hugePhoto := bytes.Replace(photo, []byte{0xFF, 0xC0, 0, 17, 8, 1, 44, 1, 144}, []byte{0xFF, 0xC0, 0, 17, 8, 0xFF, 0, 0xFF, 0}, 1)
 	audio := buildAudio(aacObjectType, 10)
+	overflowingBox := slices.Concat(encodeWords(1), []byte("free"), encodeWords(1<<32-1, uint32(-len(audio))))
+	undersizedMetadata := buildBox("moov", encodeWords(4), []byte("udta"))
 	const unsupported, invalid = api.ErrorCodeUnsupportedMediaType, api.ErrorCodeMediaInvalid
 	for name, test := range map[string]struct {
 		content        []byte
@@ -106,6 +109,8 @@ func TestBadFileIsRefused(t *testing.T) {
 		"truncated photo":          {photo[:len(photo)/2], http.StatusUnprocessableEntity, invalid},
 		"huge declared dimensions": {hugePhoto, http.StatusUnprocessableEntity, invalid},
 		"truncated audio":          {audio[:len(audio)-1], http.StatusUnprocessableEntity, invalid},
+		"overflowing box size":     {slices.Concat(audio, overflowingBox), http.StatusUnprocessableEntity, invalid},
+		"undersized box":           {slices.Concat(audio, undersizedMetadata), http.StatusUnprocessableEntity, invalid},
 		"121 s of audio":           {buildAudio(aacObjectType, 121), http.StatusUnprocessableEntity, api.ErrorCodeVoiceNoteTooLong},
 		"4 billion audio samples":  {buildAudio(aacObjectType, 1<<32-1), http.StatusUnprocessableEntity, api.ErrorCodeVoiceNoteTooLong},
 	} {

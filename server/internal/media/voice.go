@@ -2,6 +2,7 @@ package media
 
 import (
 	"bytes"
+	"fmt"
 	"slices"
 
 	"github.com/abema/go-mp4"
@@ -23,6 +24,9 @@ func isMP4(content []byte) bool {
 // It does not use mp4.Probe, which allocates memory for every sample that a file declares.
 func normalizeVoiceNote(content []byte) (normalizedFile, error) {
 	reader := bytes.NewReader(content)
+	if !hasCompleteBoxes(reader) {
+		return normalizedFile{}, newInvalidFileError("file is a truncated or malformed MP4 container")
+	}
 	tracks, err := mp4.ExtractBox(reader, nil, mp4.BoxPath{mp4.BoxTypeMoov(), mp4.BoxTypeTrak()})
 	if err != nil {
 		return normalizedFile{}, newInvalidFileError("file is not a valid MP4 container: %v", err)
@@ -39,9 +43,6 @@ func normalizeVoiceNote(content []byte) (normalizedFile, error) {
 		return normalizedFile{}, apperror.New(apperror.KindInvalid, api.ErrorCodeVoiceNoteTooLong,
 			"file lasts %.0f s; the limit is %d s", durationSeconds, maxVoiceNoteSeconds).
 			WithParam("maxSeconds", maxVoiceNoteSeconds).WithField(fileField, api.FieldErrorCodeTooLong, nil)
-	}
-	if !hasCompleteAudioData(reader) {
-		return normalizedFile{}, newInvalidFileError("file is truncated")
 	}
 	if err := eraseMP4Metadata(content); err != nil {
 		return normalizedFile{}, newInvalidFileError("file is not a valid MP4 container: %v", err)
@@ -86,13 +87,20 @@ func readAACDuration(reader *bytes.Reader, track *mp4.BoxInfo) (float64, error) 
 	return tickCount / ticksPerSecond, nil
 }
 
-func hasCompleteAudioData(reader *bytes.Reader) bool {
-	boxes, err := mp4.ExtractBox(reader, nil, mp4.BoxPath{mp4.BoxTypeMdat()})
-	if err != nil || len(boxes) == 0 {
-		return false
+// hasCompleteBoxes checks that the top-level boxes fill the file exactly. The library does not, and
+// a size that overflows would make it seek backward and loop forever.
+func hasCompleteBoxes(reader *bytes.Reader) bool {
+	const maxBoxCount = 32
+	for range maxBoxCount {
+		box, err := mp4.ReadBoxInfo(reader)
+		if err != nil || box.Size < box.HeaderSize || box.Size-box.HeaderSize > uint64(reader.Len()) {
+			return false
+		}
+		if _, err := box.SeekToEnd(reader); err != nil || reader.Len() == 0 {
+			return err == nil
+		}
 	}
-	lastBox := boxes[len(boxes)-1]
-	return float64(lastBox.Offset)+float64(lastBox.Size) <= float64(reader.Size())
+	return false
 }
 
 // eraseMP4Metadata turns the boxes that can hold a location or a device name into empty "free"
@@ -104,8 +112,11 @@ func eraseMP4Metadata(content []byte) error {
 		{mp4.BoxTypeMoov(), mp4.BoxTypeTrak(), mp4.BoxTypeUdta()},
 	})
 	for _, box := range boxes {
+		if box.Size < box.HeaderSize {
+			return fmt.Errorf("box %s has size %d, less than its header", box.Type, box.Size)
+		}
 		copy(content[box.Offset+4:], "free")
-		clear(content[box.Offset+box.HeaderSize : min(box.Offset+box.Size, uint64(len(content)))])
+		clear(content[box.Offset+box.HeaderSize : box.Offset+box.Size])
 	}
 	return err
 }
