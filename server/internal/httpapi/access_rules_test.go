@@ -104,6 +104,7 @@ var accessRules = map[string]accessRule{
 	"getAttendanceMetrics":  {roles: supervisory, scope: filtered, owner: supervisor},
 	"getFacilityMetrics":    {roles: supervisory, scope: filtered, owner: supervisor},
 	"getReportMetrics":      {roles: supervisory, scope: filtered, owner: supervisor},
+	"getWorkerMetrics":      {roles: supervisory, scope: filtered, owner: supervisor},
 	"listReports":           {roles: supervisory, scope: filtered, owner: supervisor},
 	"assignReports":         {roles: supervisory, scope: owned, owner: supervisor, body: `{"reportIds": ["{reports}"]}`},
 	"rejectReports":         {roles: supervisory, scope: owned, owner: supervisor, body: `{"reportIds": ["{reports}"], "reason": "Private land"}`},
