@@ -56,7 +56,8 @@ export function PagedTable({pages, rows, ...tableProps}) {
       </Card>
     );
   }
-  const hasFooter = data && (data.items.length > 0 || pages.hasPreviousPage);
+  const hasTotal = data?.totalCount > 0;
+const hasFooter = data && (hasTotal || pages.hasPreviousPage || pages.hasNextPage);
   return (
     <DataTable
       key={pages.offset}

@@ -97,9 +97,41 @@ input[type='radio'] {
   width: 18px;
   height: 18px;
   margin: 0;
-  accent-color: var(--color-accent);
+  border: 1.5px solid var(--color-control-border);
+  border-radius: 5px;
+  appearance: none;
   cursor: pointer;
   vertical-align: middle;
+}
+
+input[type='radio'] {
+  padding: 3px;
+  border-radius: 50%;
+}
+
+input[type='radio']:checked {
+  border-color: var(--color-text-accent);
+  background: var(--color-text-accent) content-box;
+}
+
+input[type='checkbox']:checked {
+  border-color: var(--color-accent);
+  background: var(--color-accent);
+}
+
+input[type='checkbox']:checked::before {
+  display: block;
+  height: 100%;
+  background: var(--color-text-on-accent);
+  clip-path: polygon(8% 54%, 20% 42%, 39% 60%, 80% 18%, 92% 30%, 39% 84%);
+  content: '';
+}
+
+@media (forced-colors: active) {
+  input[type='checkbox'],
+  input[type='radio'] {
+    appearance: auto;
+  }
 }
 
 svg.lucide {

@@ -42,7 +42,8 @@ export function ZoneMap({
   const outlines = useZoneOutlines();
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
-  const [isUnsupported, setIsUnsupported] = useState(false);
+  const [isDrawn, setIsDrawn] = useState(false);
+const [isUnsupported, setIsUnsupported] = useState(false);
 
   const startMap = useEffectEvent(() => {
     try {
@@ -65,7 +66,8 @@ export function ZoneMap({
   useEffect(() => {
     const newMap = startMap();
     newMap?.once('style.load', () => setMap(newMap));
-    // Children clean up after this effect, and need a live map to do so.
+    newMap?.once('idle', () => setIsDrawn(true));
+// Children clean up after this effect, and need a live map to do so.
     return () => queueMicrotask(() => newMap?.remove());
   }, []);
 
@@ -84,7 +86,7 @@ export function ZoneMap({
   }, [map, west, south, east, north, maxFitZoom]);
 
   return (
-    <div className={styles.frame} style={height && {height, flex: 'none'}}>
+    <div aria-busy={!isDrawn && !isUnsupported} className={styles.frame} style={height && {height, flex: 'none'}}>
       <div ref={containerRef} className={styles.map} hidden={isUnsupported} />
       {isUnsupported && (
         <EmptyState icon={MapPinOff} title={t('map.unsupported')} />

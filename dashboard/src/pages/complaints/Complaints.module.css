@@ -30,7 +30,7 @@
 }
 
 .openButton {
-  display: block;
+ position: relative; display: block;
   width: 100%;
   min-width: 170px;
   border-radius: var(--radius-control);
@@ -43,7 +43,7 @@
 }
 
 .serviceLevel {
-  min-width: 124px;
+  min-width: 112px;
   white-space: nowrap;
 }
 
@@ -56,7 +56,7 @@
 .rowActions {
   display: flex;
   justify-content: flex-end;
-  min-width: 134px;
+  min-width: 128px;
 }
 
 .summary {
@@ -121,4 +121,12 @@
   flex: 1;
   color: var(--color-text-danger);
   text-align: end;
+}
+
+/* Beside the drawer, the address needs the room more than the reference. */
+@container page (max-width: 840px) {
+  .openButton .reference {
+    position: absolute;
+    clip-path: inset(50%);
+  }
 }

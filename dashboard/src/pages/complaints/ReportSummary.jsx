@@ -25,7 +25,7 @@ export function ReportSummary({report}) {
           )}
         </span>{' '}
         <small title={report.address}>
-          {report.reference} · {report.address}
+          <span className={styles.reference}>{report.reference} · </span>{report.address}
         </small>
       </span>
     </span>
