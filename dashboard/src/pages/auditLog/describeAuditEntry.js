@@ -30,7 +30,7 @@ export function describeAuditEntry(
       t('importCounts', {createdCount, updatedCount}),
     action === 'data_exported' && details.format?.toUpperCase(),
     action === 'data_exported' &&
-      from &&
+      (from ?? to) &&
       `${formatDate(from)} – ${formatDate(to)}`,
   ];
   return parts.filter(Boolean).join(' · ');

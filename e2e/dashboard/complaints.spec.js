@@ -1,0 +1,276 @@
+import {clickButton, expect, test} from '../support/dashboardFixtures';
+
+const listUrlPattern = /\/reports\?/;
+
+async function selectReports({page}, reports) {
+  for (const {reference} of reports) {
+    await page.getByLabel(`Select ${reference}`).check();
+  }
+}
+
+test.describe('finding complaints', () => {
+  test('a queue lists only its own complaints', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const submitted = await city.addReport();
+    const assigned = await city.addReport();
+    await city.assignReport(assigned);
+
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await expect(
+      dashboard.page.getByRole('button', {name: 'Needs action 1'}),
+    ).toBeVisible();
+    await expect(dashboard.getRow(submitted.reference)).toBeVisible();
+    await expect(dashboard.getRow(assigned.reference)).toHaveCount(0);
+    await dashboard.expectNoAxeViolations();
+  });
+
+  test('a filter lasts across a reload', async ({city, openAsSupervisor}) => {
+    const pile = await city.addReport();
+    const leak = await city.addReport({category: 'water_leak'});
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await clickButton(dashboard.page, 'Category');
+    await dashboard.dialog.getByLabel('Water leak').check();
+    await dashboard.expectNoAxeViolations();
+    await dashboard.page.reload();
+
+    await expect(dashboard.getRow(leak.reference)).toBeVisible();
+    await expect(dashboard.getRow(pile.reference)).toHaveCount(0);
+  });
+
+  test('a search by reference covers every queue', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const report = await city.addReport();
+    await city.assignReport(report);
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await dashboard.page
+      .getByLabel('Reference or address')
+      .fill(report.reference);
+
+    await expect(dashboard.getRow(report.reference)).toContainText('Assigned');
+  });
+
+  test('Clear filters empties the search box', async ({openAsSupervisor}) => {
+    const {page} = await openAsSupervisor('/complaints');
+    await page.getByLabel('Reference or address').fill('Nowhere Lane');
+    await expect(page.getByText('No complaints match')).toBeVisible();
+
+    await page.getByRole('button', {name: 'Clear filters'}).first().click();
+
+    await expect(page.getByLabel('Reference or address')).toHaveValue('');
+  });
+
+  test('the second page holds the remaining complaints', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const body = {
+      category: 'other',
+      description: 'Litter by the gate',
+      ...city.center,
+    };
+    await Promise.all(
+      Array.from({length: 52}, () => city.citizen.api.createReport({body})),
+    );
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await clickButton(dashboard.page, 'Next page');
+
+    await expect(dashboard.page.getByText('51–52 of 52')).toBeVisible();
+    await expect(dashboard.getRow('Submitted')).toHaveCount(2);
+  });
+
+  test('a supervisor with no zones is told why the list is empty', async ({
+    city,
+    openDashboard,
+  }) => {
+    await city.addReport();
+    const {token} = await city.addStaff('supervisor', 'Anil Das', []);
+
+    const {page} = await openDashboard('/complaints', {token});
+
+    await expect(page.getByText('You have no zones yet')).toBeVisible();
+  });
+
+  test('Retry recovers from a failed load', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const report = await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+    const {page} = dashboard;
+    await page.route(listUrlPattern, route => route.abort());
+    await clickButton(page, 'All 1');
+    await expect(page.getByText('Can’t reach the server')).toBeVisible();
+
+    await page.unroute(listUrlPattern);
+    await clickButton(page, 'Retry');
+
+    await expect(dashboard.getRow(report.reference)).toBeVisible();
+  });
+});
+
+test.describe('bulk actions', () => {
+  test('assigning reports a result for each row', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const [open, withdrawn] = [await city.addReport(), await city.addReport()];
+    const dashboard = await openAsSupervisor('/complaints');
+    await selectReports(dashboard, [open, withdrawn]);
+    await city.citizen.api.withdrawReport({path: {id: withdrawn.id}});
+
+    await clickButton(
+      dashboard.page.getByLabel('Selected complaints'),
+      'Assign',
+    );
+    await dashboard.dialog.getByLabel('Lakshmi Devi').check();
+    await clickButton(dashboard.dialog, 'Assign');
+
+    const results = dashboard.dialog.getByRole('listitem');
+    await expect(results.filter({hasText: open.reference})).toContainText(
+      'Assigned',
+    );
+    await expect(results.filter({hasText: withdrawn.reference})).toContainText(
+      'the status is now “Withdrawn”',
+    );
+    await dashboard.expectNoAxeViolations();
+  });
+
+  test('rejecting gives each author the reason', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    await Promise.all([city.addReport(), city.addReport()]);
+    const dashboard = await openAsSupervisor('/complaints');
+    await dashboard.page.getByLabel('Select all on this page').check();
+
+    await clickButton(
+      dashboard.page.getByLabel('Selected complaints'),
+      'Reject',
+    );
+    await clickButton(dashboard.dialog, 'On private property');
+    await clickButton(dashboard.dialog, 'Reject');
+
+    await expect(dashboard.dialog).toContainText('2 of 2 done');
+    const {items} = await city.citizen.api.listMyReports();
+    const actual = items.map(report => report.rejectReason);
+    expect(actual).toEqual(['On private property', 'On private property']);
+  });
+
+  test('merging keeps the oldest complaint', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const oldest = await city.addReport();
+    const newest = await city.addReport({}, await city.addCitizen());
+    const dashboard = await openAsSupervisor('/complaints');
+    await selectReports(dashboard, [oldest, newest]);
+
+    await clickButton(dashboard.page, 'Merge');
+    await clickButton(dashboard.dialog, 'Merge');
+
+    await expect(dashboard.getRow(oldest.reference)).toContainText(
+      '+1 affected',
+    );
+  });
+});
+
+test.describe('live updates', () => {
+  test('a new complaint appears without a reload', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const dashboard = await openAsSupervisor('/complaints');
+    await expect(dashboard.page.getByText('Live', {exact: true})).toBeVisible();
+
+    const report = await city.addReport();
+
+    await expect(dashboard.getRow(report.reference)).toBeVisible();
+  });
+
+  test('a new complaint does not move the row under the pointer', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const report = await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+    const assignButton = dashboard
+      .getRow(report.reference)
+      .getByRole('button', {name: 'Assign'});
+    await assignButton.hover();
+    const expected = await assignButton.boundingBox();
+
+    await city.addReport();
+
+    await expect(
+      dashboard.page.getByRole('button', {name: '1 new'}),
+    ).toBeVisible();
+    expect(await assignButton.boundingBox()).toEqual(expected);
+  });
+
+  test('a row that leaves the queue stays until the pointer leaves', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const report = await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+    const row = dashboard.getRow(report.reference);
+    await row.hover();
+
+    await city.assignReport(report);
+    await expect(row).toContainText('Assigned');
+    await dashboard.page.getByRole('heading', {name: 'Complaints'}).hover();
+
+    await expect(row).toHaveCount(0);
+  });
+
+  test('a complaint sent during a disconnect appears on reconnecting', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const dashboard = await openAsSupervisor('/complaints');
+    const {page} = dashboard;
+    let isReachable = true;
+    let socket;
+    await page.routeWebSocket('**/live', route => {
+      socket = route;
+      return isReachable ? route.connectToServer() : route.close();
+    });
+    await page.reload();
+    await expect(page.getByText('Live', {exact: true})).toBeVisible();
+    isReachable = false;
+    await socket.close();
+    await expect(page.getByText('Connecting…')).toBeVisible();
+
+    const report = await city.addReport();
+    isReachable = true;
+
+    await expect(dashboard.getRow(report.reference)).toBeVisible({
+      timeout: 45_000,
+    });
+  });
+});
+
+test('the keyboard moves between rows, opens one and returns to it', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  const [older, newer] = [await city.addReport(), await city.addReport()];
+  const {page, dialog} = await openAsSupervisor('/complaints');
+  await page.getByRole('button', {name: newer.reference}).focus();
+
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(dialog).toHaveAccessibleName(`Report ${older.reference}`);
+  await expect(dialog).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('button', {name: older.reference})).toBeFocused();
+});

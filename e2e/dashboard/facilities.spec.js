@@ -1,0 +1,117 @@
+import {
+  clickButton,
+  expect,
+  fillFields,
+  test,
+} from '../support/dashboardFixtures';
+
+const getListPath = city => `/facilities?zoneId=${city.zone.id}`;
+
+test('a new facility reaches the app’s finder', async ({city, openAsAdmin}) => {
+  const dashboard = await openAsAdmin(getListPath(city));
+  const {page} = dashboard;
+  await clickButton(page, 'Add facility');
+
+  await fillFields(dashboard.dialog, {
+    Name: 'Temple Toilet',
+    Latitude: city.center.lat,
+    Longitude: city.center.lon,
+  });
+  await dashboard.expectNoAxeViolations();
+  await clickButton(dashboard.dialog, 'Accessibility');
+  await page.getByLabel('Ramp').check();
+  await page.keyboard.press('Escape');
+  await clickButton(dashboard.dialog, 'Save');
+
+  await expect(dashboard.getRow('Temple Toilet')).toBeVisible();
+  await dashboard.expectNoAxeViolations();
+  const {items} = await city.citizen.api.listFacilities({query: city.center});
+  expect(items[0]).toMatchObject({
+    name: 'Temple Toilet',
+    accessibility: ['ramp'],
+  });
+});
+
+test('a save whose response was lost is not repeated', async ({
+  city,
+  openAsAdmin,
+}) => {
+  const dashboard = await openAsAdmin(getListPath(city));
+  const {page, dialog} = dashboard;
+  const dropResponse = async route => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route('**/facilities', dropResponse, {times: 1});
+  await clickButton(page, 'Add facility');
+  await fillFields(dialog, {
+    Name: 'Temple Toilet',
+    Latitude: city.center.lat,
+    Longitude: city.center.lon,
+  });
+  await clickButton(dialog, 'Save');
+  await expect(dialog.getByRole('alert')).toContainText(
+    'Can’t reach the server',
+  );
+
+  await clickButton(dialog, 'Save');
+
+  await expect(page.getByText('1–1 of 1')).toBeVisible();
+});
+
+test('a status set by hand is marked as such', async ({city, openAsAdmin}) => {
+  await city.addFacility();
+  const dashboard = await openAsAdmin(getListPath(city));
+
+  await clickButton(dashboard.page, 'Set the cleanliness of Market Toilet');
+  await dashboard.dialog.getByLabel('Needs attention').check();
+  await clickButton(dashboard.dialog, 'Save');
+
+  await expect(dashboard.getRow('Market Toilet')).toContainText(
+    'Needs attentionSet by hand',
+  );
+});
+
+test('printing shows one QR card per matching facility, and nothing else', async ({
+  city,
+  openAsAdmin,
+}) => {
+  await city.addFacility();
+  await city.addFacility({name: 'Station Tap', type: 'water_point'});
+  const dashboard = await openAsAdmin(getListPath(city));
+  const {page} = dashboard;
+  await clickButton(page, 'QR sheets');
+  await expect(dashboard.dialog).toContainText('2 codes');
+  await dashboard.expectNoAxeViolations();
+
+  await page.emulateMedia({media: 'print'});
+
+  await expect(
+    page.getByText('Scan to rate it').filter({visible: true}),
+  ).toHaveCount(2);
+  await expect(page.locator('table')).toBeHidden();
+});
+
+test('a deleted facility leaves the list', async ({city, openAsAdmin}) => {
+  await city.addFacility();
+  const dashboard = await openAsAdmin(getListPath(city));
+
+  await clickButton(dashboard.page, 'Delete Market Toilet');
+  await clickButton(dashboard.dialog, 'Delete');
+
+  await expect(dashboard.page.getByText('Nothing matches')).toBeVisible();
+});
+
+test('a supervisor sees facilities but cannot edit them', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  await city.addFacility();
+
+  const dashboard = await openAsSupervisor('/facilities');
+
+  await expect(dashboard.getRow('Market Toilet')).toBeVisible();
+  await expect(
+    dashboard.page.getByRole('button', {name: /^(Add|Edit|Delete) /}),
+  ).toHaveCount(0);
+});
