@@ -5,10 +5,10 @@ import {test as base} from './fixtures';
  * which open the dashboard as an account of the test's `city`.
  */
 export const test = base.extend({
-  openAsSupervisor: ({openDashboard, city}, use) =>
-    use(path => openDashboard(path, {token: city.supervisor.token})),
-  openAsAdmin: ({openDashboard, city}, use) =>
-    use(path => openDashboard(path, {token: city.admin.token})),
+  openAsSupervisor: ({openDashboard, city}, provide) =>
+    provide(path => openDashboard(path, {token: city.supervisor.token})),
+  openAsAdmin: ({openDashboard, city}, provide) =>
+    provide(path => openDashboard(path, {token: city.admin.token})),
 });
 
 /** Clicks the button within `scope` whose name is exactly `name`. */
