@@ -4,61 +4,27 @@ import {use, useEffect, useState} from 'react';
 
 import {ServicesContext} from '../hooks/useApi';
 import {LiveContext} from '../hooks/useIsLive';
+import {createLiveRefetcher} from '../services/createLiveRefetcher';
 import {discardToken} from '../services/storedValues';
-import {createThrottledTask} from '../utils/createThrottledTask';
 
-const refetchIntervalMs = 1000;
-
-const operationIdsByEventType = {
-  report_changed: [
-    'listReports',
-    'getQueueCounts',
-    'getReport',
-    'listDuplicateReports',
-  ],
-  alert_changed: ['listAlerts'],
-  notification: ['listNotifications', 'listFacilityRecords'],
-};
-
-function createRefetchers(queryClient) {
-  const refetch = async operationIds => {
-    const predicate = query => operationIds.includes(query.queryKey[0]);
-    // A first load that is in flight may predate the event, and invalidation
-    // would adopt its result. Wait for it, then fetch again.
-    await queryClient.refetchQueries(
-      {predicate, fetchStatus: 'fetching'},
-      {cancelRefetch: false},
-    );
-    await queryClient.invalidateQueries({predicate});
-  };
-  return new Map(
-    Object.entries(operationIdsByEventType).map(([type, operationIds]) => [
-      type,
-      createThrottledTask(() => refetch(operationIds), refetchIntervalMs),
-    ]),
-  );
-}
-
-/**
- * Refetches the queries that each live event concerns, and all of them after
- * each connection, since the server does not replay missed events.
- */
+/** Holds the live connection open, and refetches whatever its events concern. */
 export function LiveProvider({token, children}) {
   const {apiUrl} = use(ServicesContext);
   const queryClient = useQueryClient();
   const [isLive, setIsLive] = useState(false);
 
   useEffect(() => {
-    const refetchers = createRefetchers(queryClient);
+    const refetcher = createLiveRefetcher(queryClient);
     const connection = openLiveConnection({
       baseUrl: apiUrl,
       token,
-      onEvent: event => refetchers.get(event.type)?.(),
+      onEvent: refetcher.handleEvent,
       onUnauthorized: () => discardToken(token),
       onConnectionChange(isConnected) {
         setIsLive(isConnected);
+        // The server does not replay the events that a client missed.
         if (isConnected) {
-          refetchers.forEach(refetch => refetch());
+          refetcher.refetchAll();
         }
       },
     });

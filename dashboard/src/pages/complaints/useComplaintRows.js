@@ -17,12 +17,11 @@ export function useComplaintRows(pages, isFrozen) {
     pages.query.data?.items,
     {listKey: pages.pageKey, isFrozen},
   );
-  // Live events do not refetch this key: that would be one request per row.
+
   const removedReports = useQueries({
     queries: removedIds.map(id => ({
-      queryKey: ['removedReport', id],
+      queryKey: ['getReport', {path: {id}}],
       queryFn: ({signal}) => api.getReport({path: {id}, signal}),
-      gcTime: 0,
     })),
   });
 
