@@ -1,9 +1,10 @@
 import en from './en';
 import hi from './hi';
+import ta from './ta';
 
 export const defaultLanguage = 'en';
 
-export const resources = {en, hi};
+export const resources = {en, hi, ta};
 
 /** Each language's name in its own script, which is never translated. */
 export const languageNames = {
