@@ -1,7 +1,15 @@
-import {Text, View} from '@react-pdf/renderer';
+import {Text as PdfText, View} from '@react-pdf/renderer';
 
 import {getComplianceTone} from '../../describeSummary';
 import {printColors, styles} from './styles';
+
+// The renderer treats a penalty of 10,000 as infinite.
+const forbiddenBreakPenalty = 10_000;
+
+/** Text that wraps at spaces only, not where Latin punctuation follows an Indic word. */
+export function Text(props) {
+  return <PdfText hyphenationPenalty={forbiddenBreakPenalty} {...props} />;
+}
 
 /** A titled part of the report. It stays on one page, unless `isLong` starts it on a new one. */
 export function Section({title, isLong = false, style, children}) {

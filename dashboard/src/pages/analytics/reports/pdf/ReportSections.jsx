@@ -1,8 +1,8 @@
-import {Text, View} from '@react-pdf/renderer';
+import {View} from '@react-pdf/renderer';
 import {enums} from '@saaf/api-client';
 
 import {listHeadlineFigures, listMeasures} from '../../describeSummary';
-import {Figures, Section, Table} from './Blocks';
+import {Figures, Section, Table, Text} from './Blocks';
 import {HeatmapFigure, TrendChart} from './Graphics';
 import {styles} from './styles';
 

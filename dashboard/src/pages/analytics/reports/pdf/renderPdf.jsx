@@ -1,7 +1,7 @@
-import {Document, Page, pdf, Text, View} from '@react-pdf/renderer';
+import {Document, Page, pdf, View} from '@react-pdf/renderer';
 
 import {describePeriod} from '../describePeriod';
-import {Section} from './Blocks';
+import {Section, Text} from './Blocks';
 import {FacilitySections} from './FacilitySections';
 import {listFontFamilies} from './fonts';
 import {ReportSections} from './ReportSections';
