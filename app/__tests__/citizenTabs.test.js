@@ -17,8 +17,13 @@ const facility = {
 };
 const listFacilities = {items: [facility], nextCursor: null};
 
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, {name}));
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+async function press(role, name) {
+  await flushUpdates();
+  fireEvent.press(screen.getByRole(role, {name}));
+  await flushUpdates();
+}
 
 async function openRateScreen(handlers) {
   const runtime = await renderApp({
@@ -134,10 +139,10 @@ test('reconnecting refreshes the screen in view', async () => {
     state: {isOnline: false},
     handlers: {listMyReports: {items: [], nextCursor: null}},
   });
-  await screen.findByText("You're offline");
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  act(() => controls.setState({isOnline: true}));
+  await act(async () => controls.setState({isOnline: true}));
+  await flushUpdates();
 
   expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
 });

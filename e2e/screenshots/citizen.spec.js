@@ -1,4 +1,4 @@
-import {getButton, getVisibleText} from '../support/appFlows';
+import {getButton} from '../support/appFlows';
 import {captureVariants, openCapturePhone} from '../support/capturePhone';
 import {createEmailAddress} from '../support/city';
 import {expect, test} from '../support/fixtures';
@@ -127,7 +127,7 @@ for (const variant of Object.keys(captureVariants)) {
 
       await expect(getButton(page, t('reports:empty.action'))).toBeAttached();
       await press('emergency:title');
-      await expect(getVisibleText(page, '2')).toBeVisible();
+      await expect(getButton(page, t('common:actions.cancel'))).toBeVisible();
       await save('emergency-countdown');
       await capture('emergency-sent', 'emergency:outcomes.sent.title');
       await press('common:actions.back');

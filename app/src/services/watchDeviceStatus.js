@@ -33,6 +33,8 @@ export function watchDeviceStatus(device, dispatch) {
     }
   });
 
+  // iOS mounts the screens for a background fetch too.
+  dispatch(appActivityChanged(AppState.currentState !== 'background'));
   device.network
     .isOnline()
     .then(isOnline => dispatch(connectivityChanged(isOnline)));

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {toneColors} from '../../styles/theme';
 import {Icon} from './Icon';
 
@@ -9,12 +10,12 @@ const toneSurfaces = {
 };
 
 const Disc = styled.View`
-  width: 88px;
-  height: 88px;
+  width: ${({$size}) => $size}px;
+  height: ${({$size}) => $size}px;
   align-self: center;
   align-items: center;
   justify-content: center;
-  border-radius: 44px;
+  border-radius: ${({$size}) => $size / 2}px;
   border-width: 1px;
   border-color: ${({theme, $tone}) => theme.colors[toneColors[$tone]]};
   background-color: ${({theme, $tone}) => theme.colors[toneSurfaces[$tone] ?? 'surfaceRaised']};
@@ -22,9 +23,11 @@ const Disc = styled.View`
 
 /** A large icon on a tinted disc, which heads an empty state or a result. */
 export function Emblem({icon, tone = 'accent'}) {
+  const size = useIsCompact() ? 56 : 88;
+
   return (
-    <Disc $tone={tone}>
-      <Icon name={icon} size={40} color={toneColors[tone]} />
+    <Disc $tone={tone} $size={size}>
+      <Icon name={icon} size={size / 2} color={toneColors[tone]} />
     </Disc>
   );
 }

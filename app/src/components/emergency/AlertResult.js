@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDevice} from '../../hooks/useDevice';
-import {useIsCompact} from '../../hooks/useIsCompact';
 import {useLinks} from '../../hooks/useLinks';
 import {useLiveAlert} from '../../hooks/useLiveAlert';
 import {selectConfig} from '../../store/citySlice';
@@ -71,7 +70,6 @@ function ReopenComposerButton({message}) {
 export function AlertResult({result, target}) {
   const {t} = useTranslation('emergency');
   const {openDialer} = useLinks();
-  const isCompact = useIsCompact();
   const {emergencyNumber} = useSelector(selectConfig);
   const alert = useLiveAlert(result.alertId) ?? result.alert;
   const outcome = getCurrentOutcome(result.outcome, alert);
@@ -98,7 +96,7 @@ export function AlertResult({result, target}) {
 
   return (
     <Screen title={t('title')} footer={callButtons}>
-      {!isCompact && <Emblem {...outcomeEmblems[outcome]} />}
+      <Emblem {...outcomeEmblems[outcome]} />
       <Column gap="xs">
         <Text
           role="heading"

@@ -53,7 +53,6 @@ function createClusterMarker(cluster, t, showRegion) {
     lat,
     lon,
     version: count,
-    anchor: 'center',
     accessibilityLabel: t('cluster', {count}),
     view: <ClusterMarker count={count} />,
     onPress: () => showRegion(getClusterRegion(cluster)),

@@ -35,7 +35,7 @@ export function FacilityDetailScreen({navigation, route}) {
   const query = useGetFacilityQuery(facilityId);
   const facility = query.currentData ?? summary;
 
-  if (query.isError && !query.error.isTransient) {
+  if (query.error?.status === 404) {
     return (
       <Screen title={t('detail.title')}>
         <EmptyState

@@ -48,6 +48,7 @@ export function RateFacilityScreen({navigation, route}) {
     route.params,
   );
   const refusalText = useRefusalText(facilityId);
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
 
   async function sendRating() {
@@ -87,6 +88,7 @@ export function RateFacilityScreen({navigation, route}) {
       <Button
         label={t('rating.send')}
         isLoading={isSubmitting}
+        disabled={isAddingPhoto}
         onPress={sendRating}
       />
     </>
@@ -119,6 +121,7 @@ export function RateFacilityScreen({navigation, route}) {
       <Text variant="label">{t('rating.photos')}</Text>
       <PhotoPicker
         photos={draft.photos}
+        onBusyChange={setIsAddingPhoto}
         maxCount={photoLimits.maxItems}
         onChange={photos => changeDraft({photos})}
       />
