@@ -1,6 +1,5 @@
 // Import icons one by one: the package index adds more than 2,000 modules to the bundle.
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
@@ -23,7 +22,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -36,7 +34,6 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HardHat from 'lucide-react-native/icons/hard-hat';
@@ -51,7 +48,6 @@ import List from 'lucide-react-native/icons/list';
 import Loader from 'lucide-react-native/icons/loader';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
-import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Map from 'lucide-react-native/icons/map';
@@ -60,14 +56,11 @@ import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
-import Minus from 'lucide-react-native/icons/minus';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Pin from 'lucide-react-native/icons/pin';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import Recycle from 'lucide-react-native/icons/recycle';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -96,7 +89,6 @@ import {Braille, GarbagePile, Ramp, Urinal} from './drawings';
 export const icons = {
   'a-large-small': ALargeSmall,
   accessibility: Accessibility,
-  'arrow-right': ArrowRight,
   'badge-check': BadgeCheck,
   ban: Ban,
   bell: Bell,
@@ -118,7 +110,6 @@ export const icons = {
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-dot': CircleDot,
-  'circle-pause': CirclePause,
   'circle-play': CirclePlay,
   'circle-stop': CircleStop,
   'circle-x': CircleX,
@@ -132,7 +123,6 @@ export const icons = {
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
   'eye-off': EyeOff,
-  'file-text': FileText,
   flag: Flag,
   footprints: Footprints,
   'garbage-pile': GarbagePile,
@@ -148,7 +138,6 @@ export const icons = {
   loader: Loader,
   'locate-fixed': LocateFixed,
   lock: Lock,
-  'log-in': LogIn,
   'log-out': LogOut,
   mail: Mail,
   map: Map,
@@ -157,14 +146,11 @@ export const icons = {
   'map-pin-off': MapPinOff,
   'message-square-text': MessageSquareText,
   mic: Mic,
-  minus: Minus,
   navigation: Navigation,
-  pause: Pause,
   pencil: Pencil,
   phone: Phone,
   pin: Pin,
   play: Play,
-  plus: Plus,
   ramp: Ramp,
   recycle: Recycle,
   'refresh-cw': RefreshCw,
