@@ -9,7 +9,10 @@ export const captureVariants = {
     width: 320,
     display: {language: 'hi', textSize: 'largest', highContrast: true},
   },
-  'ta-320-largest': {width: 320, display: {language: 'ta', textSize: 'largest'}},
+  'ta-320-largest': {
+    width: 320,
+    display: {language: 'ta', textSize: 'largest'},
+  },
 };
 
 /** Returns the text of `namespace:dotted.key`. */

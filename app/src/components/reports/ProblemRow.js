@@ -26,10 +26,8 @@ export function ProblemRow({
         <Thumbnail uri={thumbnailUrl} fallbackIcon={categoryIcons[category]} />
         <Column gap="xs" isFlexible>
           <Column gap="none">
-            <Row justify="space-between" align="baseline">
-              <Text variant="bodyStrong" isFlexible>
-                {t(`categories.${category}`)}
-              </Text>
+            <Row justify="space-between" align="baseline" gap="xs" isWrapping>
+              <Text variant="bodyStrong">{t(`categories.${category}`)}</Text>
               {trailing}
             </Row>
             {address ? (
