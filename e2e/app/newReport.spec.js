@@ -54,6 +54,20 @@ test('a draft survives a restart, with the location of its photo', async ({
   expect(await sendReport(page, city)).toMatchObject(expected);
 });
 
+test('"Your location" gives a draft a new fix', async ({city, openPhone}) => {
+  const expected = moveNorth(city.center, 1000);
+  const phone = await openPhone({session: city.citizen, position: city.center});
+  const {page} = phone;
+  await fillReport(page);
+  await getButton(page, 'Move pin').click();
+  await phone.moveTo(expected);
+
+  await getButton(page, 'Your location').click();
+  await expect(getButton(page, 'Move pin')).toBeVisible();
+
+  expect(await sendReport(page, city)).toMatchObject(expected);
+});
+
 test('the pin stops 200 m from the fix', async ({city, openPhone}) => {
   const {page} = await openPhone({
     session: city.citizen,

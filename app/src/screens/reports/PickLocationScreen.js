@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {
   ChipRow,
   FieldError,
   Icon,
+  IconButton,
   Row,
   Screen,
   Text,
@@ -19,6 +21,7 @@ import {useDevice} from '../../hooks/useDevice';
 import {usePinAddress} from '../../hooks/useDraftLocation';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {usePermission} from '../../hooks/usePermission';
 import {useReportDraft} from '../../hooks/useReportDraft';
 import {selectHelpCenters} from '../../store/citySlice';
 import {selectLastFix} from '../../store/locationSlice';
@@ -46,6 +49,28 @@ function useStartRegion(center) {
   return landmarks.length > 0
     ? getRegionAround(landmarks, cityMarginMeters)
     : countryRegion;
+}
+
+/** Drops the draft's location, so that the form takes a new fix. */
+function RelocateButton() {
+  const {t} = useTranslation('newReport');
+  const navigation = useNavigation();
+  const {draft, changeDraft} = useReportDraft();
+  const {isGranted} = usePermission('location');
+
+  function relocate() {
+    navigation.goBack();
+    changeDraft({location: null});
+  }
+
+  return isGranted && draft.location ? (
+    <IconButton
+      icon="locate-fixed"
+      label={t('location.current')}
+      isFilled
+      onPress={relocate}
+    />
+  ) : null;
 }
 
 function PinSummary({pin, areaName, warning, onConfirm}) {
@@ -134,6 +159,7 @@ export function PickLocationScreen({navigation}) {
   return (
     <Screen
       title={t(fix ? 'location.movePin' : 'location.choose')}
+      headerRight={<RelocateButton />}
       isScrollable={false}
       isPadded={false}
       footer={footer}>
