@@ -1,10 +1,11 @@
 import en from './en';
 import hi from './hi';
+import kn from './kn';
 import ta from './ta';
 
 export const defaultLanguage = 'en';
 
-export const resources = {en, hi, ta};
+export const resources = {en, hi, kn, ta};
 
 /** Each language's name in its own script, which is never translated. */
 export const languageNames = {
