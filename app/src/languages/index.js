@@ -1,11 +1,12 @@
 import en from './en';
 import hi from './hi';
 import kn from './kn';
+import mr from './mr';
 import ta from './ta';
 
 export const defaultLanguage = 'en';
 
-export const resources = {en, hi, kn, ta};
+export const resources = {en, hi, kn, mr, ta};
 
 /** Each language's name in its own script, which is never translated. */
 export const languageNames = {
