@@ -1,3 +1,4 @@
+import bn from './bn';
 import en from './en';
 import hi from './hi';
 import kn from './kn';
@@ -6,7 +7,7 @@ import ta from './ta';
 
 export const defaultLanguage = 'en';
 
-export const resources = {en, hi, kn, mr, ta};
+export const resources = {en, hi, kn, mr, ta, bn};
 
 /** Each language's name in its own script, which is never translated. */
 export const languageNames = {
