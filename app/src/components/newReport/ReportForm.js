@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../hooks/useDevice';
 import {useDraftLocation} from '../../hooks/useDraftLocation';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useReportDraft} from '../../hooks/useReportDraft';
 import {
   findMissingPart,
@@ -28,6 +29,7 @@ export function ReportForm({sendError, onSend}) {
   const {haptics} = useDevice();
   const {draft, changeDraft} = useReportDraft();
   const draftLocation = useDraftLocation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollRef = useRef(null);
   const [reportedPart, setReportedPart] = useState(null);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
@@ -77,7 +79,7 @@ export function ReportForm({sendError, onSend}) {
     <Screen
       title={t('title')}
       headerRight={hasContent(draft) && <ClearDraftButton />}
-      banner={<OutboxBanner />}
+      banner={!isKeyboardVisible && <OutboxBanner />}
       footer={footer}
       scrollRef={scrollRef}>
       {getMissingText('category') && (
