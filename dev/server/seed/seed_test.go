@@ -36,6 +36,11 @@ func TestRun(t *testing.T) {
 			SELECT count(*) FROM user_zones JOIN users u ON u.id = user_id
 			WHERE u.email = $1 AND zone_id = find_zone_id($2, $3)`, workerEmail, cityCenter.lat, cityCenter.lon))
 	})
+	t.Run("no other report shares a photo with the test citizen", func(t *testing.T) {
+		require.Zero(t, queryCount(t, `
+			WITH owned AS (SELECT photo_ids, author_id FROM reports JOIN users u ON u.id = author_id WHERE u.email = $1)
+			SELECT count(*) FROM reports r JOIN owned o ON r.photo_ids && o.photo_ids AND r.author_id <> o.author_id`, citizenEmail))
+	})
 	t.Run("no event is in the future", func(t *testing.T) {
 		require.Zero(t, queryCount(t, `SELECT count(*) FROM status_events WHERE at > $1`, testClock.now))
 	})

@@ -5,7 +5,7 @@
 }
 
 .figures > li {
-  flex: 1 1 170px;
+  flex: 1 1 166px;
 }
 
 .figure {
@@ -21,7 +21,7 @@
 
 .figure strong {
   color: var(--color-text-primary);
-  font-size: 1.75rem;
+  font-size: clamp(1.25rem, 2.35cqi, 1.75rem);
   line-height: 1.4;
 }
 
