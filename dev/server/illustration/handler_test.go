@@ -10,16 +10,16 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func getIllustration(query string) *httptest.ResponseRecorder {
+func getIllustration(t *testing.T, query string) *httptest.ResponseRecorder {
 	recorder := httptest.NewRecorder()
-	NewHandler().ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, "/illustration?"+query, nil))
+	NewHandler().ServeHTTP(recorder, httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/illustration?"+query, nil))
 	return recorder
 }
 
 func TestHandlerServesEveryCategoryAndStageAsJPEG(t *testing.T) {
 	for category := range subjectsByCategory {
 		for _, stage := range []string{"before", "after"} {
-			actual, err := jpeg.Decode(getIllustration("seed=1&category=" + category + "&stage=" + stage).Body)
+			actual, err := jpeg.Decode(getIllustration(t, "seed=1&category="+category+"&stage="+stage).Body)
 
 			require.NoError(t, err)
 			require.Equal(t, image.Rect(0, 0, Width, Height), actual.Bounds())
@@ -28,9 +28,9 @@ func TestHandlerServesEveryCategoryAndStageAsJPEG(t *testing.T) {
 }
 
 func TestHandlerServesTheSameBytesForTheSameScene(t *testing.T) {
-	expected := getIllustration("stage=before&seed=7").Body.Bytes()
+	expected := getIllustration(t, "stage=before&seed=7").Body.Bytes()
 
-	require.Equal(t, expected, getIllustration("stage=before&seed=7").Body.Bytes())
+	require.Equal(t, expected, getIllustration(t, "stage=before&seed=7").Body.Bytes())
 }
 
 func TestHandlerNamesAnInvalidParameter(t *testing.T) {
@@ -39,7 +39,7 @@ func TestHandlerNamesAnInvalidParameter(t *testing.T) {
 		"seed":     "stage=before&seed=-1",
 		"category": "stage=before&seed=1&category=pothole",
 	} {
-		actual := getIllustration(query)
+		actual := getIllustration(t, query)
 
 		require.Equal(t, http.StatusBadRequest, actual.Code)
 		require.Contains(t, actual.Body.String(), expected)

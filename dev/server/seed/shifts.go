@@ -17,7 +17,7 @@ const (
 )
 
 // Every zone has a worker on shift at any hour.
-var shiftStartHours = [workersPerZone]time.Duration{6, 6, 6, 7, 14, 22}
+var shiftStartHours = [workersPerZone]int{6, 6, 6, 7, 14, 22}
 
 func (g *generator) createShifts(ctx context.Context) error {
 	_, err := g.tx.Exec(ctx, `UPDATE shifts SET end_at = least(start_at + $1, $2) WHERE end_at IS NULL`, shiftDuration, g.now)
@@ -31,7 +31,7 @@ func (g *generator) createShifts(ctx context.Context) error {
 			depot = wards[wardIndex].center
 		}
 		for _, midnight := range g.listDays() {
-			startAt := midnight.Add(shiftStartHours[index%workersPerZone]*time.Hour + g.pickDelay(6*time.Minute))
+			startAt := midnight.Add(time.Duration(shiftStartHours[index%workersPerZone])*time.Hour + g.pickDelay(6*time.Minute))
 			if g.isInWindow(startAt) && g.hasChance(0.98-0.03*float64(index%7)) {
 				shifts = append(shifts, g.buildShift(workerID, startAt, depot))
 			}

@@ -58,8 +58,8 @@ func (g *generator) buildTestLoginHistories(ctx context.Context) ([]*history, er
 			func(h *history) *history { return assignToColleague(h).start(3*hour).complete(hour, "far_from_task") }},
 	}
 	for _, midnight := range g.listDays() {
-		for _, startHour := range []time.Duration{6, 9} {
-			age := g.now.Sub(midnight.Add(startHour * hour))
+		for _, timeOfDay := range []time.Duration{6 * hour, 9 * hour} {
+			age := g.now.Sub(midnight.Add(timeOfDay))
 			if age > day && midnight.Weekday() != time.Sunday && g.hasChance(0.7) {
 				position := g.pickPosition(cityCenter, 220)
 				scenarios = append(scenarios, scenario{position, pickItem(g.random, categoryShares), neighbor, age, resolveByTestWorker})

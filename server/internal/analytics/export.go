@@ -84,13 +84,13 @@ func (e *CSVExport) Write(ctx context.Context, output io.Writer) error {
 
 func (e *CSVExport) encodeBatches(ctx context.Context, batches chan<- *bytes.Buffer) error {
 	buffer := bytes.NewBufferString(byteOrderMark + strings.Join(csvHeader, ",") + "\n")
+	spareBuffer := &bytes.Buffer{}
 	var last csvReport
 	for {
 		rowCount, err := e.encodeBatch(ctx, buffer, &last)
 		if err != nil {
 			return err
 		}
-		byteCount := buffer.Len()
 		select {
 		case batches <- buffer:
 		case <-ctx.Done():
@@ -99,7 +99,8 @@ func (e *CSVExport) encodeBatches(ctx context.Context, batches chan<- *bytes.Buf
 		if rowCount < exportBatchSize {
 			return nil
 		}
-		buffer = bytes.NewBuffer(make([]byte, 0, byteCount+byteCount/8))
+		// batches is unbuffered, so the receiver has drained the previous buffer.
+		buffer, spareBuffer = spareBuffer, buffer
 	}
 }
 

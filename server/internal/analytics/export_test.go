@@ -95,7 +95,7 @@ func TestCSVIdentifiesNeitherAuthorNorWorker(t *testing.T) {
 }
 
 func TestCSVHasEachReportOnceAcrossBatches(t *testing.T) {
-	const expectedCount = 4500
+	const expectedCount = 8500
 	f := newFixture(t)
 	f.insertRandomReports(expectedCount)
 	f.Exec(`UPDATE reports SET created_at = $1`, f.Clock.Now())
