@@ -86,7 +86,7 @@
   min-height: 24px;
 }
 
-@container page (max-width: 720px) {
+@container page (max-width: 840px) {
   .secondary {
     display: none;
   }

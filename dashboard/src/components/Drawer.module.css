@@ -29,14 +29,14 @@
 
 .footer {
   display: flex;
+  flex-wrap: wrap;
   gap: 10px;
   padding: 12px 16px 16px;
   border-top: 1px solid var(--color-divider);
 }
 
 .footer > :last-child {
-  flex: 1;
-  min-width: 0;
+  flex: 1 1 170px;
   white-space: normal;
 }
 

@@ -47,6 +47,7 @@
 
 .lines {
   display: grid;
+  min-width: 130px;
   overflow-wrap: anywhere;
 }
 

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {Row} from '../../components/Layout';
 import {useToast} from '../../components/Toasts';
 import {useApi, useApiMutation} from '../../hooks/useApi';
 
@@ -54,7 +55,7 @@ export function CommentActions({comment: {id, isHidden, flagCount, authorId}}) {
   const {t} = useTranslation('comments');
   const [isSuspending, setIsSuspending] = useState(false);
   return (
-    <>
+    <Row gap={4}>
       {!isHidden && (
         <VisibilityButton commentId={id} isHidden>
           {t('hide')}
@@ -76,6 +77,6 @@ export function CommentActions({comment: {id, isHidden, flagCount, authorId}}) {
           onClose={() => setIsSuspending(false)}
         />
       )}
-    </>
+    </Row>
   );
 }

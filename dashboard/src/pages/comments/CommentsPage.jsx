@@ -48,7 +48,7 @@ export function CommentsPage() {
     {
       id: 'comment',
       header: t('comment'),
-      width: '42%',
+      width: '36%',
       renderCell: ({stars, comment, photoUrls}) => (
         <Stack gap={4}>
           <StarRating stars={stars} />
@@ -75,7 +75,7 @@ export function CommentsPage() {
       id: 'actions',
       header: t('actions'),
       isHeaderHidden: true,
-      align: 'end',
+
       renderCell: comment => <CommentActions comment={comment} />,
     },
   ];

@@ -26,11 +26,16 @@
 }
 
 .row:has(:checked) {
-  background: var(--color-surface-raised);
+  background: color-mix(
+    in srgb,
+    var(--color-surface-selected) 45%,
+    transparent
+  );
 }
 
 .openButton {
- position: relative; display: block;
+  position: relative;
+  display: block;
   width: 100%;
   min-width: 170px;
   border-radius: var(--radius-control);
@@ -40,10 +45,12 @@
 /* Cells keep one size whatever their content, so live updates move nothing. */
 .status {
   min-width: 100px;
+  min-height: 44px;
+  align-content: center;
 }
 
 .serviceLevel {
-  min-width: 112px;
+  min-width: 132px;
   white-space: nowrap;
 }
 
@@ -56,7 +63,14 @@
 .rowActions {
   display: flex;
   justify-content: flex-end;
-  min-width: 128px;
+  min-width: 132px;
+}
+
+.workerCaption {
+  display: none;
+  margin: 2px 0 0 4px;
+  color: var(--color-text-secondary);
+  font-size: 0.75rem;
 }
 
 .summary {
@@ -123,8 +137,12 @@
   text-align: end;
 }
 
-/* Beside the drawer, the address needs the room more than the reference. */
+/* On a narrow page the worker moves under the status, and the reference yields to the address. */
 @container page (max-width: 840px) {
+  .workerCaption {
+    display: block;
+  }
+
   .openButton .reference {
     position: absolute;
     clip-path: inset(50%);

@@ -102,7 +102,7 @@ export function ComplaintsTable({
     {
       id: 'report',
       header: t('columns.report'),
-      width: '40%',
+      width: '44%',
       renderCell: report => (
         <button
           type="button"
@@ -118,6 +118,11 @@ export function ComplaintsTable({
       renderCell: report => (
         <div className={styles.status}>
           <StatusBadge status={getDisplayStatus(report)} />
+          {getCurrentTask(report) && (
+            <div className={styles.workerCaption}>
+              <WorkerName report={report} />
+            </div>
+          )}
         </div>
       ),
     },

@@ -30,6 +30,7 @@ export function ReportNotices({report, onOpen}) {
           {reviewReasons.map(reason => (
             <p key={reason}>
               {t(`review.reasons.${reason}`, {
+                context: task?.endDistanceMeters ? undefined : 'unmeasured',
                 distance: formatDistance(task?.endDistanceMeters),
               })}
             </p>
