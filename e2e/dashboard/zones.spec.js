@@ -44,7 +44,7 @@ test('a zone is drawn on the map', async ({city, openAsAdmin}) => {
   await city.admin.api.deleteZone({path: {id}});
 });
 
-test('dragging a corner changes the boundary', async ({city, openAsAdmin}) => {
+test('dragging an edge changes the boundary', async ({city, openAsAdmin}) => {
   const dashboard = await openAsAdmin('/zones');
   const {mouse} = dashboard.page;
   const map = await openZoneForm(dashboard, `Edit ${city.zone.name}`);
