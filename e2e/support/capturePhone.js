@@ -16,7 +16,7 @@ export const captureVariants = {
 };
 
 /** Returns the text of `namespace:dotted.key`. */
-function readText(language, key) {
+export function readText(language, key) {
   const [namespace, path] = key.split(':');
   const texts = JSON.parse(
     readFileSync(`app/src/languages/${language}/${namespace}.json`, 'utf8'),

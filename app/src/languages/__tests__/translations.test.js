@@ -43,7 +43,7 @@ test('the picker offers the languages of the API contract', () => {
   expect(Object.keys(languageNames)).toEqual(enums.Language);
 });
 
-describe.each(Object.keys(resources))('%s', language => {
+describe.each(enums.Language)('%s', language => {
   const texts = flattenTexts(resources[language]);
 
   test('has exactly the keys of English', () => {
@@ -54,6 +54,18 @@ describe.each(Object.keys(resources))('%s', language => {
     expect(Object.keys(texts).filter(key => texts[key].trim() === '')).toEqual(
       [],
     );
+  });
+
+  test('has every CLDR plural form of each counted text', () => {
+    const {pluralCategories} = new Intl.PluralRules(language).resolvedOptions();
+    const missingKeys = Object.keys(englishTexts)
+      .filter(key => key.endsWith('_other'))
+      .flatMap(key =>
+        pluralCategories.map(category => key.replace(/other$/, category)),
+      )
+      .filter(key => !(key in texts));
+
+    expect(missingKeys).toEqual([]);
   });
 
   test('uses the placeholders of English', () => {
