@@ -147,6 +147,19 @@ func assertDelivered(c *cluster, writes []acknowledgedWrites) {
 	}
 }
 
+func TestAlertIsSentWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
+	c := newCluster(t)
+	pin := apitest.CityCenter
+	c.CreateHelpCenter("Control room", "+919876543210", pin)
+	load := &writeLoad{cluster: c, servers: []*process{c.startProcess()}}
+	c.redis.Kill()
+
+	load.postUntilAcknowledged(0, c.Citizen, "/alerts", api.AlertInput{Lat: &pin.Lat, Lon: &pin.Lon})
+
+	assertDelivered(c, []acknowledgedWrites{{email: c.Citizen.Email}})
+}
+
 func TestDashboardSeesChangesOnAnotherServerAfterAnOutage(t *testing.T) {
 	t.Parallel()
 	c := newCluster(t)

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"sync/atomic"
 	"time"
 
@@ -16,13 +17,10 @@ import (
 const (
 	jobTimeout      = 10 * time.Minute
 	shutdownTimeout = 10 * time.Second
-	// After a failed enqueue, others fail at once for this long. Otherwise a request that enqueues
+	// After a failed enqueue, others skip Redis for this long. Otherwise a request that enqueues
 	// hundreds of jobs would wait for Redis hundreds of times.
 	failureCooldown = 3 * time.Second
 )
-
-// ErrQueueUnavailable means that Enqueue did not contact Redis, because it failed a moment ago.
-var ErrQueueUnavailable = errors.New("the job queue failed recently")
 
 // queuePolicy configures the workers of one asynq queue.
 type queuePolicy struct {
@@ -44,15 +42,19 @@ var (
 	}
 	// Recurring jobs recover alerts and escalate them, so they must not wait behind a backlog.
 	recurringPolicy = queuePolicy{name: "recurring", concurrency: 4, pollInterval: 500 * time.Millisecond}
+
+	policies = []queuePolicy{defaultPolicy, urgentPolicy, recurringPolicy}
 )
 
-// RedisQueue is a Queue on asynq that any number of servers can share.
+// RedisQueue is a Queue on asynq that any number of servers can share. While Redis is down, each
+// server runs its own jobs, and every recurring job, so that an alert is still sent.
 type RedisQueue struct {
-	redis     asynq.RedisConnOpt
-	client    *asynq.Client
-	namespace string
-	location  *time.Location
-	failedAt  atomic.Pointer[time.Time]
+	redis       asynq.RedisConnOpt
+	client      *asynq.Client
+	namespace   string
+	location    *time.Location
+	failedAt    atomic.Pointer[time.Time]
+	localQueues map[queuePolicy]localQueue
 }
 
 // OpenRedisQueue connects to Redis. Queues with different namespaces share no jobs.
@@ -61,7 +63,13 @@ func OpenRedisQueue(redisURL, namespace string, location *time.Location) (*Redis
 	if err != nil {
 		return nil, errors.New("REDIS_URL must have the form redis://:password@host:6379/0")
 	}
-	queue := &RedisQueue{redis: redis, client: asynq.NewClient(redis), namespace: namespace, location: location}
+	queue := &RedisQueue{
+		redis: redis, client: asynq.NewClient(redis), namespace: namespace, location: location,
+		localQueues: map[queuePolicy]localQueue{},
+	}
+	for _, policy := range policies {
+		queue.localQueues[policy] = make(localQueue, localQueueCapacity)
+	}
 	if err := queue.client.Ping(); err != nil {
 		return nil, errors.Join(fmt.Errorf("the Redis server at REDIS_URL is unreachable: %w", err), queue.Close())
 	}
@@ -78,21 +86,22 @@ func (q *RedisQueue) Enqueue(ctx context.Context, job Job) error {
 	policy := defaultPolicy
 	if job.IsUrgent {
 		policy = urgentPolicy
-	} else if failedAt := q.failedAt.Load(); failedAt != nil && time.Since(*failedAt) < failureCooldown {
-		return ErrQueueUnavailable
 	}
-	err := q.enqueueTask(ctx, job, policy)
-	if err != nil {
-		q.failedAt.Store(new(time.Now()))
+	if failedAt := q.failedAt.Load(); failedAt == nil || time.Since(*failedAt) >= failureCooldown {
+		if q.sendToRedis(ctx, job, policy) {
+			return nil
+		}
 	}
-	return err
+	return q.localQueues[policy].enqueueJob(job)
 }
 
 // Run implements Queue.
 func (q *RedisQueue) Run(ctx context.Context, definitions []Definition) error {
 	handlers := asynq.NewServeMux()
 	scheduler := cron.New(cron.WithLocation(q.location))
+	definitionByType := map[string]Definition{}
 	for _, definition := range definitions {
+		definitionByType[definition.Type] = definition
 		handlers.HandleFunc(definition.Type, func(ctx context.Context, task *asynq.Task) error {
 			id, err := uuid.FromBytes(task.Payload())
 			if err != nil {
@@ -109,16 +118,23 @@ func (q *RedisQueue) Run(ctx context.Context, definitions []Definition) error {
 		}
 		scheduler.Schedule(schedule, cron.FuncJob(func() { q.enqueueRecurring(ctx, definition.Type, schedule) }))
 	}
-	for _, policy := range []queuePolicy{defaultPolicy, urgentPolicy, recurringPolicy} {
+	for _, policy := range policies {
 		server := asynq.NewServer(q.redis, q.buildServerConfig(policy))
 		if err := server.Start(handlers); err != nil {
 			return fmt.Errorf("start the workers of queue %s: %w", policy.name, err)
 		}
 		defer server.Shutdown()
 	}
+	var localWorkers sync.WaitGroup
+	for policy, queue := range q.localQueues {
+		for range policy.concurrency {
+			localWorkers.Go(func() { queue.runJobs(ctx, definitionByType) })
+		}
+	}
 	scheduler.Start()
 	<-ctx.Done()
 	<-scheduler.Stop().Done()
+	localWorkers.Wait()
 	return nil
 }
 
@@ -130,17 +146,26 @@ func (q *RedisQueue) enqueueRecurring(ctx context.Context, jobType string, sched
 		period = interval.Delay
 	}
 	taskID := fmt.Sprintf("%s:%d", jobType, time.Now().Truncate(period).Unix())
-	err := q.enqueueTask(ctx, Job{Type: jobType}, recurringPolicy, asynq.TaskID(taskID), asynq.Retention(2*period))
-	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+	job := Job{Type: jobType}
+	if q.sendToRedis(ctx, job, recurringPolicy, asynq.TaskID(taskID), asynq.Retention(2*period)) {
+		return
+	}
+	if err := q.localQueues[recurringPolicy].enqueueJob(job); err != nil {
 		slog.WarnContext(ctx, "enqueue failed", "type", jobType, "error", err)
 	}
 }
 
-func (q *RedisQueue) enqueueTask(ctx context.Context, job Job, policy queuePolicy, options ...asynq.Option) error {
+// sendToRedis reports whether Redis has the job. A failure starts the cooldown.
+func (q *RedisQueue) sendToRedis(ctx context.Context, job Job, policy queuePolicy, options ...asynq.Option) bool {
 	task := asynq.NewTask(job.Type, job.ID[:],
 		asynq.Queue(q.getQueueName(policy)), asynq.MaxRetry(policy.maxRetryCount), asynq.Timeout(jobTimeout))
 	_, err := q.client.EnqueueContext(ctx, task, options...)
-	return err
+	if err == nil || errors.Is(err, asynq.ErrTaskIDConflict) {
+		return true
+	}
+	q.failedAt.Store(new(time.Now()))
+	slog.WarnContext(ctx, "Redis did not accept the job; it runs in this process", "type", job.Type, "error", err)
+	return false
 }
 
 func (q *RedisQueue) getQueueName(policy queuePolicy) string {
@@ -158,7 +183,7 @@ func (q *RedisQueue) buildServerConfig(policy queuePolicy) asynq.Config {
 			return min(time.Second<<retryCount, policy.maxRetryDelay)
 		},
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
-			slog.ErrorContext(ctx, "job failed", "type", task.Type(), "error", err)
+			logJobFailure(ctx, task.Type(), err)
 		}),
 		Logger:   asynqLogger{},
 		LogLevel: asynq.WarnLevel,
