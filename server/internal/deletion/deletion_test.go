@@ -1,10 +1,13 @@
 package deletion_test
 
 import (
+	"encoding/hex"
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -28,10 +31,12 @@ func submitPhotoReport(author *apitest.Client) api.Report {
 }
 
 // listTablesContaining searches every row of every table, so that it also covers later migrations.
+// The text of a row shows a bytea column in hexadecimal.
 func listTablesContaining(server *apitest.Server, text string) []string {
 	var matches []string
 	for _, table := range apitest.QueryValue[[]string](server, `SELECT array_agg(tablename) FROM pg_tables WHERE schemaname = 'public'`) {
-		if apitest.QueryValue[bool](server, `SELECT EXISTS (SELECT FROM `+table+` row WHERE strpos(row::text, $1) > 0)`, text) {
+		query := `SELECT EXISTS (SELECT FROM ` + table + ` row WHERE strpos(row::text, $1) > 0 OR strpos(row::text, $2) > 0)`
+		if apitest.QueryValue[bool](server, query, text, hex.EncodeToString([]byte(text))) {
 			matches = append(matches, table)
 		}
 	}
@@ -79,7 +84,8 @@ func TestCitizenLeavesNoIdentityOrTextInAnyTable(t *testing.T) {
 	citizen.PostReportAction(report.ID, "reopen", api.ReopenInput{Note: new(privateText)}).RequireSuccess()
 	facility := ward.CreateFacility("Market toilet", exactPin)
 	citizen.Post("/facilities/"+facility.ID.String()+"/ratings", api.RatingInput{Stars: 2, Comment: new(privateText)}).RequireSuccess()
-	citizen.Post("/alerts", api.AlertInput{Lat: &exactPin.Lat, Lon: &exactPin.Lon}).RequireSuccess()
+	alert := apitest.Decode[api.Alert](citizen.Post("/alerts", api.AlertInput{Lat: &exactPin.Lat, Lon: &exactPin.Lon}))
+	ward.Supervisor.Post("/alerts/"+alert.ID.String()+"/acknowledge", nil).RequireSuccess()
 	require.Subset(t, listTablesContaining(ward.Server, privateText), []string{"users", "reports", "ratings", "status_events"})
 
 	deleteAccount(ward.Server, citizen)
@@ -98,6 +104,45 @@ func TestWorkerLeavesNoIdentityInAnyTable(t *testing.T) {
 	deleteAccount(ward.Server, ward.Worker)
 
 	assert.Equal(t, []string{"audit_entries"}, listTablesContaining(ward.Server, ward.Worker.ID.String()))
+}
+
+func TestRegisteredStaffLeaveNoContactInAnyTable(t *testing.T) {
+	t.Parallel()
+	const email = "ramesh@example.org"
+	server := apitest.NewServer(t)
+	admin := server.CreateUser(api.RoleAdmin)
+	registration := api.UserRegistration{Destination: email, DisplayName: "Ramesh", Role: api.RoleWorker, ZoneIds: []uuid.UUID{}}
+	worker := apitest.Decode[api.User](admin.Post("/users", registration))
+
+	admin.Delete("/users/" + worker.ID.String()).RequireSuccess()
+	server.RunJobs()
+
+	assert.Empty(t, listTablesContaining(server, email))
+}
+
+func TestExactPinOfAReportThatClosesLaterLeavesEveryTable(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	report := submitPhotoReport(ward.Citizen)
+	deleteAccount(ward.Server, ward.Citizen)
+	ward.ResolveReport(report.ID)
+
+	ward.RunRecurringJob(deletion.JobErasePending)
+
+	assert.Empty(t, listTablesContaining(ward.Server, fmt.Sprint(exactPin.Lat)))
+}
+
+func TestResponsesAboutOtherReportsAreStillReplayed(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	ward.CreateResolvedReport()
+	otherReport := submitPhotoReport(ward.CreateUser(api.RoleCitizen))
+	supervisor := ward.Supervisor.WithIdempotencyKey("assignment")
+	expected := supervisor.AssignReport(otherReport.ID, nil)
+
+	deleteAccount(ward.Server, ward.Citizen)
+
+	assert.Equal(t, expected, supervisor.AssignReport(otherReport.ID, nil))
 }
 
 func TestPhotoAndThumbnailOfAClosedReportAreGone(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"saaf.app/server/api"
 	"saaf.app/server/internal/audit"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/idempotency"
 )
 
 // unresolvedReportRetention leaves two days of margin within the promised 30.
@@ -58,6 +59,19 @@ var reportErasureStatements = []string{
 	`DELETE FROM pending_report_erasures WHERE report_id = ANY (@reportIDs)`,
 }
 
+// These queries select the resources whose responses, stored for other users, hold the erased data.
+const (
+	userResourcesQuery = `
+		SELECT @userID::uuid
+		UNION SELECT id FROM alerts WHERE user_id = @userID OR acknowledged_by = @userID
+		UNION SELECT report_id FROM status_events WHERE by_user_id = @userID OR worker_id = @userID
+		UNION SELECT report_id FROM tasks WHERE worker_id = @userID
+		UNION SELECT t.id FROM tasks t JOIN reports r ON r.id = t.report_id WHERE r.author_id = @userID`
+	reportResourcesQuery = `
+		SELECT unnest(@reportIDs::uuid[])
+		UNION SELECT id FROM tasks WHERE report_id = ANY (@reportIDs)`
+)
+
 func (s *Service) eraseUser(ctx context.Context, userID uuid.UUID) error {
 	err := s.DB.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		var requestedAt time.Time
@@ -72,6 +86,9 @@ func (s *Service) eraseUser(ctx context.Context, userID uuid.UUID) error {
 		}
 		now := s.Clock.Now()
 		arguments := pgx.NamedArgs{"userID": userID, "now": now, "deadline": requestedAt.Add(unresolvedReportRetention)}
+		if err := deleteStoredResponses(ctx, tx, userResourcesQuery, arguments); err != nil {
+			return err
+		}
 		if err := executeStatements(ctx, tx, userErasureStatements, arguments); err != nil {
 			return err
 		}
@@ -98,8 +115,20 @@ func (s *Service) eraseDueReports(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("list reports to erase: %w", err)
 		}
-		return executeStatements(ctx, tx, reportErasureStatements, pgx.NamedArgs{"reportIDs": reportIDs, "now": now})
+		arguments := pgx.NamedArgs{"reportIDs": reportIDs, "now": now}
+		if err := deleteStoredResponses(ctx, tx, reportResourcesQuery, arguments); err != nil {
+			return err
+		}
+		return executeStatements(ctx, tx, reportErasureStatements, arguments)
 	})
+}
+
+func deleteStoredResponses(ctx context.Context, tx pgx.Tx, resourcesQuery string, arguments pgx.NamedArgs) error {
+	resourceIDs, err := database.CollectRows(ctx, tx, pgx.RowTo[uuid.UUID], resourcesQuery, arguments)
+	if err != nil {
+		return fmt.Errorf("select resources with stored responses: %w", err)
+	}
+	return idempotency.DeleteResponses(ctx, tx, resourceIDs)
 }
 
 func executeStatements(ctx context.Context, tx pgx.Tx, statements []string, arguments pgx.NamedArgs) error {

@@ -76,6 +76,26 @@ func (s *Store) Jobs() []jobs.Definition {
 	})}
 }
 
+// DeleteResponses deletes every user's stored responses that describe one of the resources. The
+// path names the resource, except in the two operations that create one with personal data in it
+// on behalf of another user. It reads the whole table, so it belongs in a job.
+func DeleteResponses(ctx context.Context, querier database.Querier, resourceIDs []uuid.UUID) error {
+	if len(resourceIDs) == 0 {
+		return nil
+	}
+	_, err := querier.Exec(ctx, `
+		DELETE FROM idempotent_responses
+		WHERE CASE
+			WHEN request_target = 'POST /users' OR request_target LIKE '%/cleaning-report'
+				THEN convert_from(body, 'UTF8')::json ->> 'id'
+			ELSE lower(split_part(request_target, '/', 3))
+		END IN (SELECT unnest($1::uuid[])::text)`, resourceIDs)
+	if err != nil {
+		return fmt.Errorf("delete stored responses of %d resources: %w", len(resourceIDs), err)
+	}
+	return nil
+}
+
 func (s *Store) runAndStore(
 	request *http.Request, handler http.Handler, identity requestIdentity, response *responseBuffer,
 ) (isStored bool, err error) {
