@@ -44,7 +44,9 @@ func (s *Service) Upload(ctx context.Context, uploaderID uuid.UUID, form *multip
 	now := s.Clock.Now()
 	var uploadCount int
 	var oldestUploadTime *time.Time
-	err = s.DB.QueryRow(ctx, `SELECT count(*), min(created_at) FROM media WHERE uploader_id = $1 AND created_at > $2`,
+	// The count stays outside the transaction of a keyed request, which would otherwise hold a
+	// connection while the file is decoded and stored.
+	err = s.DB.Pool().QueryRow(ctx, `SELECT count(*), min(created_at) FROM media WHERE uploader_id = $1 AND created_at > $2`,
 		uploaderID, now.Add(-time.Hour)).Scan(&uploadCount, &oldestUploadTime)
 	if err != nil {
 		return api.Media{}, fmt.Errorf("count recent uploads: %w", err)

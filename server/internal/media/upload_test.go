@@ -169,6 +169,28 @@ func TestStoreFailureLeavesNoRowAndNoFile(t *testing.T) {
 	assert.Error(t, err)
 }
 
+// observedStore calls onPut before it stores a file.
+type observedStore struct {
+	media.Store
+	onPut func()
+}
+
+func (s *observedStore) Put(ctx context.Context, key string, content []byte) error {
+	s.onPut()
+	return s.Store.Put(ctx, key, content)
+}
+
+func TestUploadHoldsNoDatabaseConnectionWhileItStoresTheFile(t *testing.T) {
+	t.Parallel()
+	store := &observedStore{}
+	server, user := newUploader(t, func(_ *config.Config, dependencies *app.Dependencies) {
+		store.Store, dependencies.MediaStore = dependencies.MediaStore, store
+	})
+	store.onPut = func() { assert.Zero(t, server.DB.Pool().Stat().AcquiredConns()) }
+
+	user.Upload(buildJPEG(t, 1)).RequireSuccess()
+}
+
 // FuzzSave checks that any file is either stored or refused with a coded error.
 func FuzzSave(f *testing.F) {
 	server, user := newUploader(f)
