@@ -10,8 +10,12 @@ import (
 	"github.com/nyaruka/phonenumbers"
 )
 
-// defaultRegion is the country of a number that has no country code.
-const defaultRegion = "IN"
+const (
+	// defaultRegion is the country of a number that has no country code.
+	defaultRegion = "IN"
+	// maxEmailBytes is the limit of RFC 5321.
+	maxEmailBytes = 254
+)
 
 var (
 	errInvalidPhone = errors.New("the value is not a valid phone number")
@@ -44,7 +48,7 @@ func GetPhoneCountry(phone string) string {
 func NormalizeEmail(text string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(text))
 	parsed, err := mail.ParseAddress(email)
-	if err != nil || parsed.Address != email {
+	if err != nil || parsed.Address != email || len(email) > maxEmailBytes {
 		return "", errInvalidEmail
 	}
 	if _, domain, _ := strings.Cut(email, "@"); !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {

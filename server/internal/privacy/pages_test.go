@@ -1,8 +1,10 @@
 package privacy_test
 
 import (
+	"crypto/rand"
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -59,4 +61,17 @@ func TestInvalidDestinationIsKeptAsText(t *testing.T) {
 
 	assert.Equal(t, http.StatusUnprocessableEntity, actual.Status)
 	assert.Contains(t, string(actual.Body), `value="&#34;&gt;&lt;b&gt;"`)
+}
+
+func TestOverlongEmailAddressIsRefused(t *testing.T) {
+	t.Parallel()
+	// Random text does not compress, so it exceeds the size limit of an index entry.
+	var localPart strings.Builder
+	for range 300 {
+		localPart.WriteString(rand.Text())
+	}
+
+	actual := submitForm(apitest.NewServer(t), "en", url.Values{"destination": {localPart.String() + "@example.org"}})
+
+	assert.Equal(t, http.StatusUnprocessableEntity, actual.Status)
 }
