@@ -173,3 +173,13 @@ func TestOppositeConcurrentMergesMakeNoCycle(t *testing.T) {
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, statuses)
 }
+
+func TestDuplicateMovesWithThePrimaryIntoAnotherZone(t *testing.T) {
+	t.Parallel()
+	pair := newMergedPair(t)
+	expected, pin := pair.CreateOtherZone()
+
+	pair.Supervisor.PostReportAction(pair.primaryID, "move-pin", api.MovePinInput{Lat: pin.Lat, Lon: pin.Lon}).RequireSuccess()
+
+	assert.Equal(t, expected, pair.neighbor.GetReport(pair.duplicateID).ZoneID)
+}

@@ -51,6 +51,12 @@ func (s *Service) answerResolution(ctx context.Context, id uuid.UUID, event repo
 		if err := task.SetOutcome(ctx, tx, primary.TaskID, outcome); err != nil {
 			return err
 		}
+		// A deleted zone has no staff who could see the reopened report.
+		if outcome == task.OutcomeReopened {
+			if err := report.LeaveDeletedZone(ctx, tx, primary); err != nil {
+				return err
+			}
+		}
 		return s.apply(ctx, tx, primary, event)
 	})
 }

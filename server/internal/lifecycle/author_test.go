@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"saaf.app/server/api"
@@ -112,4 +113,18 @@ func TestAuthorsAnswerIsRecordedOnTheTask(t *testing.T) {
 
 		assert.Equal(t, expected, apitest.QueryValue[string](ward.Server, `SELECT outcome FROM tasks WHERE id = $1`, report.Task.ID))
 	}
+}
+
+func TestReportOfADeletedZoneReopensInTheZoneThatCoversItNow(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	eventZone := ward.CreateSquareZone("Fair", center, 200)
+	ward.Exec(`UPDATE user_zones SET zone_id = $1`, eventZone.ID)
+	report := ward.CreateResolvedReport()
+	ward.Exec(`UPDATE user_zones SET zone_id = $1`, ward.ZoneID)
+	ward.CreateUser(api.RoleAdmin).Delete("/zones/" + eventZone.ID.String()).RequireSuccess()
+
+	ward.Citizen.PostReportAction(report.ID, "reopen", nil).RequireSuccess()
+
+	assert.Equal(t, []uuid.UUID{report.ID}, ward.Supervisor.ListReportIDs("?status=submitted"))
 }

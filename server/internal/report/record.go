@@ -159,12 +159,31 @@ func Save(
 	return subscribers, nil
 }
 
-// Move changes the position of a report. The SLA that was copied at creation stays.
+// Move changes the position of a report and of its merged duplicates, which therefore stay in its
+// zone. The SLA that was copied at creation stays.
 func Move(ctx context.Context, tx pgx.Tx, id uuid.UUID, point geo.Point, zoneID uuid.UUID, address string) error {
-	_, err := tx.Exec(ctx, `UPDATE reports SET lat = $2, lon = $3, zone_id = $4, address = $5 WHERE id = $1`,
+	_, err := tx.Exec(ctx, `UPDATE reports SET lat = $2, lon = $3, zone_id = $4, address = $5 WHERE id = $1 OR merged_into_id = $1`,
 		id, point.Lat, point.Lon, zoneID, address)
 	if err != nil {
 		return fmt.Errorf("move report %s: %w", id, err)
+	}
+	return nil
+}
+
+// LeaveDeletedZone moves a locked report and its duplicates into the zone that covers the pin now,
+// if their own zone was deleted. A report that no zone covers stays where it is.
+func LeaveDeletedZone(ctx context.Context, tx pgx.Tx, record *Record) error {
+	err := tx.QueryRow(ctx, `
+		WITH successor AS (
+			SELECT id, auto_assign FROM zones
+			WHERE id = (SELECT find_zone_id($3, $4) FROM zones WHERE id = $2 AND archived_at IS NOT NULL)
+		), moved AS (
+			UPDATE reports r SET zone_id = successor.id FROM successor WHERE r.id = $1 OR r.merged_into_id = $1
+		)
+		SELECT id, auto_assign FROM successor`,
+		record.ID, record.ZoneID, record.Lat, record.Lon).Scan(&record.ZoneID, &record.AutoAssign)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("move report %s out of deleted zone %s: %w", record.ID, record.ZoneID, err)
 	}
 	return nil
 }
