@@ -16,6 +16,8 @@ CREATE TABLE facilities (
     rating_count  integer NOT NULL DEFAULT 0,
     star_total    integer NOT NULL DEFAULT 0,
     last_rated_at timestamptz,
+    -- When a job last found that expired ratings had turned the facility dirty.
+    dirty_detected_at timestamptz,
     archived_at   timestamptz
 );
 

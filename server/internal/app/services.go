@@ -77,7 +77,7 @@ func (s *Services) ListJobs() []jobs.Definition {
 		s.Deletions.Jobs(),
 		s.Imports.Jobs(),
 		s.Analytics.Jobs(),
-		s.Alerts.Jobs(),
+		s.Alerts.Jobs(), s.Facilities.Jobs(),
 		s.Media.Jobs(),
 		s.Shifts.Jobs(),
 		s.Dispatch.Jobs(),

@@ -3,6 +3,7 @@ package facility_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -10,6 +11,7 @@ import (
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/apitest"
+	"saaf.app/server/internal/facility"
 )
 
 func (c city) getCleaningReportID() *uuid.UUID {
@@ -26,6 +28,33 @@ func TestSupervisorIsToldOnceWhenRatingsTurnFacilityDirty(t *testing.T) {
 	city.rate(1, 1)
 
 	assert.Equal(t, []api.NotificationKind{api.NotificationKindFacilityDirty}, supervisor.ListNotificationKinds())
+}
+
+func TestSupervisorIsToldOnceWhenGoodRatingsExpire(t *testing.T) {
+	t.Parallel()
+	city := newCity(t)
+	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
+	city.rate(5)
+	city.Clock.Advance(24 * time.Hour)
+	city.rate(1)
+	city.Clock.Advance(24 * time.Hour)
+
+	city.RunRecurringJob(facility.JobDetectDirty)
+	city.RunRecurringJob(facility.JobDetectDirty)
+
+	assert.Equal(t, []api.NotificationKind{api.NotificationKindFacilityDirty}, supervisor.ListNotificationKinds())
+}
+
+func TestJobDoesNotRepeatTheNotificationOfARating(t *testing.T) {
+	t.Parallel()
+	city := newCity(t)
+	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
+	city.rate(1)
+	city.Clock.Advance(time.Hour)
+
+	city.RunRecurringJob(facility.JobDetectDirty)
+
+	assert.Len(t, supervisor.ListNotificationKinds(), 1)
 }
 
 func TestConcurrentLowRatingsTellSupervisorOnce(t *testing.T) {

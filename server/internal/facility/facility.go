@@ -26,7 +26,7 @@ type Service struct {
 	Signer *media.Signer
 	// PublicURL is the origin of the public facility pages.
 	PublicURL string
-	// OnDirty runs in the transaction of the rating or manual status that turns a facility dirty.
+	// OnDirty runs in the transaction of the rating, manual status or job that finds a facility newly dirty.
 	OnDirty func(ctx context.Context, facilityID uuid.UUID) error
 }
 

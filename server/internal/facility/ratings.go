@@ -74,9 +74,6 @@ func (s *Service) insertRating(
 		CreatedAt:    now,
 		NextRatingAt: now.Add(ratingInterval),
 	}
-	if comment := reference.TrimOptionalText(input.Comment); comment != "" {
-		rating.Comment = &comment
-	}
 	var photoURLs []string
 	if input.PhotoUrls != nil {
 		photoURLs = *input.PhotoUrls
@@ -86,6 +83,10 @@ func (s *Service) insertRating(
 		return rating, err
 	}
 	rating.PhotoUrls = s.Signer.SignURLs(photoIDs)
+	// Photos are shown and moderated with a comment, so photos alone get an empty one.
+	if comment := reference.TrimOptionalText(input.Comment); comment != "" || len(photoIDs) > 0 {
+		rating.Comment = &comment
+	}
 
 	_, err = tx.Exec(ctx, `
 		WITH inserted_rating AS (
