@@ -6,5 +6,8 @@ CREATE TABLE api_keys (
     key_prefix   text NOT NULL,
     created_at   timestamptz NOT NULL,
     last_used_at timestamptz,
-    revoked_at   timestamptz
+    revoked_at   timestamptz,
+    -- The number of reports that the key has submitted in the window of the hourly limit.
+    submission_count  integer NOT NULL DEFAULT 0,
+    window_started_at timestamptz
 );

@@ -27,6 +27,9 @@ const (
 	prefixLength = len(keyMarker) + 4
 	// lastUseResolution bounds how often a busy key's row is written.
 	lastUseResolution = time.Minute
+
+	maxSubmissionsPerWindow = 1000
+	submissionWindow        = time.Hour
 )
 
 // Service issues, revokes and checks API keys.
@@ -84,6 +87,25 @@ func (s *Service) Authenticate(ctx context.Context, key string) error {
 		_, err = s.DB.Exec(ctx, `UPDATE api_keys SET last_used_at = $2 WHERE id = $1`, id, now)
 	}
 	return err
+}
+
+// ChargeSubmission counts a report toward the hourly limit of an active key, or refuses it.
+func (s *Service) ChargeSubmission(ctx context.Context, key string) error {
+	now := s.Clock.Now()
+	var submissionCount int
+	var windowStartedAt time.Time
+	err := s.DB.QueryRow(ctx, `
+		UPDATE api_keys SET
+			submission_count = CASE WHEN window_started_at > $3 THEN submission_count + 1 ELSE 1 END,
+			window_started_at = CASE WHEN window_started_at > $3 THEN window_started_at ELSE $2 END
+		WHERE key_hash = $1
+		RETURNING submission_count, window_started_at`,
+		hashKey(key), now, now.Add(-submissionWindow)).Scan(&submissionCount, &windowStartedAt)
+	if err != nil || submissionCount <= maxSubmissionsPerWindow {
+		return err
+	}
+	return apperror.RateLimited(windowStartedAt.Add(submissionWindow).Sub(now),
+		"the limit is %d requests an hour per api_key", maxSubmissionsPerWindow)
 }
 
 func (s *Service) recordAudit(ctx context.Context, caller auth.Caller, action api.AuditAction, id uuid.UUID, name string) error {

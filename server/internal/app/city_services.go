@@ -37,6 +37,7 @@ func (s *Services) connectCityServices(dependencies Dependencies) {
 	s.APIKeys = &apikey.Service{DB: db, Clock: clock}
 	s.Open311 = &open311.Service{
 		DB: db, Clock: clock, Signer: s.Media.Signer, PublicURL: publicURL, SupportEmail: s.Config.SupportEmail,
-		Authenticate: s.APIKeys.Authenticate, SubmitReport: s.Lifecycle.SubmitExternalReport,
+		Authenticate: s.APIKeys.Authenticate, ChargeSubmission: s.APIKeys.ChargeSubmission,
+		SubmitReport: s.Lifecycle.SubmitExternalReport,
 	}
 }

@@ -5,8 +5,6 @@ package open311
 import (
 	"cmp"
 	"context"
-	"errors"
-	"log/slog"
 	"net/http"
 	"path"
 	"strings"
@@ -18,6 +16,7 @@ import (
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/database"
 	"saaf.app/server/internal/media"
+	"saaf.app/server/internal/problem"
 )
 
 const (
@@ -41,6 +40,8 @@ type Service struct {
 	SupportEmail string
 	// Authenticate returns a forbidden error unless apiKey is active.
 	Authenticate func(ctx context.Context, apiKey string) error
+	// ChargeSubmission returns a rate limit error if apiKey may create no more reports now.
+	ChargeSubmission func(ctx context.Context, apiKey string) error
 	// SubmitReport creates a report with no author.
 	SubmitReport func(ctx context.Context, input api.ReportInput) (uuid.UUID, error)
 }
@@ -52,27 +53,27 @@ type operation func(request *http.Request) (int, any, error)
 func (s *Service) NewHandler() http.Handler {
 	mux := http.NewServeMux()
 	for _, extension := range []string{xmlExtension, jsonExtension} {
-		mux.Handle("GET "+BasePath+"discovery"+extension, s.adapt(s.getDiscovery))
-		mux.Handle("GET "+endpointPath+"/services"+extension, s.adapt(listServices))
-		mux.Handle("GET "+endpointPath+"/requests"+extension, s.adapt(s.listRequests))
-		mux.Handle("POST "+endpointPath+"/requests"+extension, s.adapt(s.createRequest))
+		mux.Handle("GET "+BasePath+"discovery"+extension, s.wrapOperation(s.getDiscovery))
+		mux.Handle("GET "+endpointPath+"/services"+extension, s.wrapOperation(listServices))
+		mux.Handle("GET "+endpointPath+"/requests"+extension, s.wrapOperation(s.listRequests))
+		mux.Handle("POST "+endpointPath+"/requests"+extension, s.wrapOperation(s.createRequest))
 	}
-	mux.Handle("GET "+endpointPath+"/services/{fileName}", s.adapt(getServiceDefinition))
-	mux.Handle("GET "+endpointPath+"/requests/{fileName}", s.adapt(s.getRequest))
-	mux.Handle(BasePath, s.adapt(func(request *http.Request) (int, any, error) {
+	mux.Handle("GET "+endpointPath+"/services/{fileName}", s.wrapOperation(getServiceDefinition))
+	mux.Handle("GET "+endpointPath+"/requests/{fileName}", s.wrapOperation(s.getRequest))
+	mux.Handle(BasePath, s.wrapOperation(func(request *http.Request) (int, any, error) {
 		return 0, nil, apperror.NotFound("resource", request.Method+" "+request.URL.Path)
 	}))
 	return mux
 }
 
-func (s *Service) adapt(run operation) http.HandlerFunc {
+func (s *Service) wrapOperation(run operation) http.HandlerFunc {
 	return func(writer http.ResponseWriter, request *http.Request) {
 		request.Body = http.MaxBytesReader(writer, request.Body, maxFormBytes)
 		if err := request.ParseForm(); err != nil {
 			writeError(writer, request, newArgumentError("the arguments are not URL-encoded, or exceed %d bytes", maxFormBytes))
 			return
 		}
-		if err := s.Authenticate(request.Context(), cmp.Or(request.Header.Get("X-API-Key"), request.Form.Get("api_key"))); err != nil {
+		if err := s.Authenticate(request.Context(), getAPIKey(request)); err != nil {
 			writeError(writer, request, err)
 			return
 		}
@@ -85,16 +86,18 @@ func (s *Service) adapt(run operation) http.HandlerFunc {
 	}
 }
 
-// writeError uses GeoReport's three codes: 403 for the key, 404 for an unknown id, and else 400.
+func getAPIKey(request *http.Request) string {
+	return cmp.Or(request.Header.Get("X-API-Key"), request.Form.Get("api_key"))
+}
+
+// writeError uses the statuses of the rest of the API, except that GeoReport has 400 for an invalid argument.
 func writeError(writer http.ResponseWriter, request *http.Request, err error) {
-	entry := errorEntry{Code: http.StatusInternalServerError, Description: "internal server error"}
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
-		statusByKind := map[apperror.Kind]int{apperror.KindForbidden: http.StatusForbidden, apperror.KindNotFound: http.StatusNotFound}
-		entry = errorEntry{Code: cmp.Or(statusByKind[refusal.Kind], http.StatusBadRequest), Description: refusal.Detail}
-	} else {
-		slog.ErrorContext(request.Context(), "Open311 call failed", "error", err)
+	document := problem.Describe(request.Context(), err)
+	if document.Status == http.StatusUnprocessableEntity {
+		document.Status = http.StatusBadRequest
 	}
-	writeDocument(writer, request, entry.Code, newList("errors", entry))
+	problem.SetRetryAfter(writer.Header(), document)
+	writeDocument(writer, request, document.Status, newList("errors", errorEntry{Code: document.Status, Description: document.Detail}))
 }
 
 // getPathID returns the last path segment without its format extension.

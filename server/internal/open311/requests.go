@@ -25,6 +25,9 @@ func (s *Service) createRequest(request *http.Request) (int, any, error) {
 	if err != nil {
 		return 0, nil, err
 	}
+	if err := s.ChargeSubmission(request.Context(), getAPIKey(request)); err != nil {
+		return 0, nil, err
+	}
 	id, err := s.SubmitReport(request.Context(), input)
 	return http.StatusCreated, newList(requestsRootName, createdRequest{ID: id.String()}), err
 }

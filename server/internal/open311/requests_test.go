@@ -159,3 +159,16 @@ func TestListRequestsNamesTheInvalidArgument(t *testing.T) {
 		})
 	}
 }
+
+func TestKeyCreatesAThousandRequestsAnHour(t *testing.T) {
+	t.Parallel()
+	gateway := newGateway(t)
+	gateway.createRequest()
+	gateway.Exec(`UPDATE api_keys SET submission_count = 999`)
+
+	actual := []int{gateway.postRequest(".json", nil).Status, gateway.postRequest(".json", nil).Status}
+	gateway.Clock.Advance(time.Hour)
+	actual = append(actual, gateway.postRequest(".json", nil).Status)
+
+	assert.Equal(t, []int{http.StatusCreated, http.StatusTooManyRequests, http.StatusCreated}, actual)
+}

@@ -38,14 +38,20 @@ func Write(writer http.ResponseWriter, request *http.Request, err error) {
 	if document.Status == http.StatusUnauthorized {
 		header.Set("WWW-Authenticate", "Bearer")
 	}
-	if document.Params != nil {
-		if seconds, ok := (*document.Params)[apperror.RetryAfterParam]; ok {
-			header.Set("Retry-After", fmt.Sprint(seconds))
-		}
-	}
+	SetRetryAfter(header, document)
 	writer.WriteHeader(document.Status)
 	if err := json.NewEncoder(writer).Encode(document); err != nil {
 		slog.DebugContext(request.Context(), "write problem document", "error", err)
+	}
+}
+
+// SetRetryAfter sets the Retry-After header if the document names a delay.
+func SetRetryAfter(header http.Header, document api.Problem) {
+	if document.Params == nil {
+		return
+	}
+	if seconds, ok := (*document.Params)[apperror.RetryAfterParam]; ok {
+		header.Set("Retry-After", fmt.Sprint(seconds))
 	}
 }
 
