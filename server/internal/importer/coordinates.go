@@ -54,7 +54,7 @@ func parseCoordinatePair(text string) (orb.Point, bool) {
 	if match := wktPointPattern.FindStringSubmatch(text); match != nil {
 		text = match[2] + ";" + match[1]
 	}
-	text = strings.Trim(text, "()[] ")
+	text = strings.Trim(normalizeNumber(text), "()[] ")
 	for _, separator := range pairSeparators {
 		first, second, isFound := strings.Cut(text, separator)
 		if !isFound || !strings.ContainsAny(first, ".,°") || !strings.ContainsAny(second, ".,°") {

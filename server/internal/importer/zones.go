@@ -131,23 +131,29 @@ func encodeGeometries(records []*record) [][]byte {
 }
 
 func writeZones(ctx context.Context, run *importRun, records []*record) error {
+	encodedRecords := encodeRecords(records)
 	var changedShape string
 	err := run.querier.QueryRow(ctx, `
 		WITH input AS (
-			SELECT id, name, sla_hours, repair_polygon(ST_GeomFromWKB(wkb)) AS polygon
-			FROM ROWS FROM (jsonb_to_recordset($1) AS (id uuid, name text, sla_hours integer), unnest($2::bytea[]))
-				AS input(id, name, sla_hours, wkb)
+			SELECT id, name, repair_polygon(ST_GeomFromWKB(wkb)) AS polygon
+			FROM ROWS FROM (jsonb_to_recordset($1) AS (id uuid, name text), unnest($2::bytea[])) AS input(id, name, wkb)
 		), written AS (
-			INSERT INTO zones (id, name, polygon, sla_hours)
-			SELECT id, input.name, input.polygon, coalesce(input.sla_hours, stored.sla_hours, 48)
-			FROM input LEFT JOIN zones stored USING (id)
-			ON CONFLICT (id) DO UPDATE SET name = excluded.name, polygon = excluded.polygon, sla_hours = excluded.sla_hours
+			INSERT INTO zones (id, name, polygon) SELECT id, name, polygon FROM input
+			ON CONFLICT (id) DO UPDATE SET name = excluded.name, polygon = excluded.polygon
 		)
 		SELECT ST_SetSRID(ST_Extent(ST_Collect(input.polygon, coalesce(stored.polygon, input.polygon))), 4326)::text
 		FROM input LEFT JOIN zones stored USING (id)`,
-		encodeRecords(records), encodeGeometries(records)).Scan(&changedShape)
+		encodedRecords, encodeGeometries(records)).Scan(&changedShape)
 	if err != nil {
 		return fmt.Errorf("write zones: %w", err)
+	}
+	// A row without an SLA keeps the stored value, or the column default.
+	_, err = run.querier.Exec(ctx, `
+		UPDATE zones SET sla_hours = input.sla_hours
+		FROM jsonb_to_recordset($1) AS input(id uuid, sla_hours integer)
+		WHERE zones.id = input.id AND input.sla_hours IS NOT NULL`, encodedRecords)
+	if err != nil {
+		return fmt.Errorf("write sla_hours of zones: %w", err)
 	}
 	_, err = run.querier.Exec(ctx, `SELECT reassign_zones($1::text::geometry)`, changedShape)
 	return err

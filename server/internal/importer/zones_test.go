@@ -79,3 +79,14 @@ func TestImportedEventZoneTakesOverItsFacilities(t *testing.T) {
 
 	require.Equal(t, []string{"Fair"}, f.listRows("zones.name", "facilities JOIN zones ON zones.id = zone_id"))
 }
+
+func TestNewZoneTakesItsSLAFromTheFileOrTheDefault(t *testing.T) {
+	f := newFixture(t)
+	content := strings.Replace(buildZoneFeature("Fair", `[[80,20],[81,20],[81,21]]`), `"name"`, `"sla":6,"name"`, 1) +
+		buildZoneFeature("Outskirts", `[[82,20],[83,20],[83,21]]`)
+
+	f.commit(api.ImportKindZones, "a.geojson", content)
+
+	require.Equal(t, []int{6, 48}, apitest.QueryValue[[]int](f.Server,
+		`SELECT array_agg(sla_hours ORDER BY name) FROM zones WHERE name IN ('Fair', 'Outskirts')`))
+}
