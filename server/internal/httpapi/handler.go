@@ -32,10 +32,10 @@ import (
 	"saaf.app/server/internal/zone"
 )
 
+var _ api.StrictServerInterface = (*Handler)(nil)
+
 // Handler implements every operation of the contract.
 type Handler struct {
-	api.StrictServerInterface
-
 	Config config.Config
 	DB     *database.DB
 	Clock  clock.Clock
