@@ -10,6 +10,10 @@ import (
 	"saaf.app/server/internal/database"
 )
 
+// noAuthor is the author of every report except the test citizen's, which have photos of their own.
+// The others share photos, which the deletion of an author would delete for all of them.
+var noAuthor uuid.NullUUID
+
 // history builds the rows of one report. Each step happens a delay after the previous
 // one. A step that would happen after now is dropped, which leaves recent reports open.
 type history struct {
@@ -26,9 +30,8 @@ type history struct {
 }
 
 func (g *generator) submitReport(s site, category string, authorID uuid.NullUUID, createdAt time.Time) *history {
-	// The test citizen's photos are not shared, since deleting that account deletes them.
 	photos := pickItem(g.random, g.photos[category][1:])
-	if authorID == g.users.getID(citizenEmail) {
+	if authorID != noAuthor {
 		photos = g.photos[category][0]
 	}
 	h := &history{generator: g, site: s, category: category, photos: photos, authorID: authorID, at: createdAt}

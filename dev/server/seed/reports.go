@@ -88,7 +88,7 @@ func (g *generator) buildCityHistories(ctx context.Context) ([]*history, error) 
 		growthFactor := 1.1 - 0.2*float64(g.now.Sub(midnight))/float64(historyDays*day)
 		for range int(meanDailyReportCount*weeklyFactor*growthFactor) + g.random.IntN(9) {
 			if createdAt := midnight.Add(g.pickTimeOfDay()); g.isInWindow(createdAt) {
-				h := g.submitReport(pickItem(g.random, sites), pickItem(g.random, categoryShares), g.pickUser(g.users.citizenIDs), createdAt)
+				h := g.submitReport(pickItem(g.random, sites), pickItem(g.random, categoryShares), noAuthor, createdAt)
 				g.simulateOutcome(h)
 				histories = append(histories, h)
 			}

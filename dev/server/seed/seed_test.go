@@ -41,6 +41,12 @@ func TestRun(t *testing.T) {
 			WITH owned AS (SELECT photo_ids, author_id FROM reports JOIN users u ON u.id = author_id WHERE u.email = $1)
 			SELECT count(*) FROM reports r JOIN owned o ON r.photo_ids && o.photo_ids AND r.author_id <> o.author_id`, citizenEmail))
 	})
+	t.Run("no photo is shared by reports of different authors", func(t *testing.T) {
+		require.Zero(t, queryCount(t, `
+			SELECT count(*) FROM (
+				SELECT FROM reports GROUP BY photo_ids HAVING count(DISTINCT coalesce(author_id::text, '')) > 1
+			) shared`))
+	})
 	t.Run("no event is in the future", func(t *testing.T) {
 		require.Zero(t, queryCount(t, `SELECT count(*) FROM status_events WHERE at > $1`, testClock.now))
 	})

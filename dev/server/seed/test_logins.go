@@ -13,7 +13,6 @@ import (
 func (g *generator) buildTestLoginHistories(ctx context.Context) ([]*history, error) {
 	const hour = time.Hour
 	citizen, worker, anyWorker := g.users.getID(citizenEmail), g.users.getID(workerEmail), uuid.NullUUID{}
-	neighbor := g.pickUser(g.users.citizenIDs)
 	type scenario struct {
 		position position
 		category string
@@ -44,17 +43,17 @@ func (g *generator) buildTestLoginHistories(ctx context.Context) ([]*history, er
 		{cityCenter.offset(-420, 260), "other", citizen, 16 * day, func(h *history) *history { return h.reject(5 * hour) }},
 		{cityCenter.offset(120, -380), "garbage_pile", citizen, 27 * day, func(h *history) *history { return h.withdraw(hour) }},
 
-		{cityCenter.offset(-200, 130), "garbage_pile", neighbor, 51 * hour, assignToTestWorker},
-		{cityCenter.offset(-50, -60), "dirty_toilet", neighbor, 2 * hour,
+		{cityCenter.offset(-200, 130), "garbage_pile", noAuthor, 51 * hour, assignToTestWorker},
+		{cityCenter.offset(-50, -60), "dirty_toilet", noAuthor, 2 * hour,
 			func(h *history) *history { return assignToTestWorker(h).start(40 * time.Minute) }},
-		{cityCenter.offset(280, -130), "overflowing_bin", neighbor, 43 * hour, assignToAnyWorker},
-		{cityCenter.offset(-350, -330), "blocked_drain", neighbor, 26 * hour, assignToAnyWorker},
-		{cityCenter.offset(520, 470), "other", neighbor, 5 * hour, assignToAnyWorker},
-		{cityCenter.offset(400, 90), "blocked_drain", neighbor, 20 * hour,
+		{cityCenter.offset(280, -130), "overflowing_bin", noAuthor, 43 * hour, assignToAnyWorker},
+		{cityCenter.offset(-350, -330), "blocked_drain", noAuthor, 26 * hour, assignToAnyWorker},
+		{cityCenter.offset(520, 470), "other", noAuthor, 5 * hour, assignToAnyWorker},
+		{cityCenter.offset(400, 90), "blocked_drain", noAuthor, 20 * hour,
 			func(h *history) *history { return assignToColleague(h).block(3 * hour) }},
-		{cityCenter.offset(-480, -60), "garbage_pile", neighbor, 29 * hour,
+		{cityCenter.offset(-480, -60), "garbage_pile", noAuthor, 29 * hour,
 			func(h *history) *history { return assignToColleague(h).start(3 * hour).complete(hour).reopen(6 * hour) }},
-		{cityCenter.offset(90, 520), "overflowing_bin", neighbor, 11 * hour,
+		{cityCenter.offset(90, 520), "overflowing_bin", noAuthor, 11 * hour,
 			func(h *history) *history { return assignToColleague(h).start(3*hour).complete(hour, "far_from_task") }},
 	}
 	for _, midnight := range g.listDays() {
@@ -62,7 +61,7 @@ func (g *generator) buildTestLoginHistories(ctx context.Context) ([]*history, er
 			age := g.now.Sub(midnight.Add(timeOfDay))
 			if age > day && midnight.Weekday() != time.Sunday && g.hasChance(0.7) {
 				position := g.pickPosition(cityCenter, 220)
-				scenarios = append(scenarios, scenario{position, pickItem(g.random, categoryShares), neighbor, age, resolveByTestWorker})
+				scenarios = append(scenarios, scenario{position, pickItem(g.random, categoryShares), noAuthor, age, resolveByTestWorker})
 			}
 		}
 	}
