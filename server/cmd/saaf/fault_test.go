@@ -160,21 +160,29 @@ func TestAlertIsSentWhileRedisIsDown(t *testing.T) {
 	assertDelivered(c, []acknowledgedWrites{{email: c.Citizen.Email}})
 }
 
+// connectDashboard retries as the dashboard does: each pooled connection that was cut fails one attempt.
+func (c *cluster) connectDashboard(server *process) *apitest.LiveConnection {
+	c.t.Helper()
+	const maxAttemptCount = 10
+	for range maxAttemptCount {
+		connection := apitest.DialLive(c.t, server.url, c.Supervisor.IssueToken())
+		if event, err := connection.TryReadEvent(); err == nil && event.Type == api.LiveEventTypeReady {
+			return connection
+		}
+	}
+	c.t.Fatalf("the WebSocket was not ready in %d attempts: %s", maxAttemptCount, server.readLog())
+	return nil
+}
+
 func TestDashboardSeesChangesOnAnotherServerAfterAnOutage(t *testing.T) {
 	t.Parallel()
 	c := newCluster(t)
 	first, second := c.startProcess(), c.startProcess()
-	connectDashboard := func() *apitest.LiveConnection {
-		require.Eventually(t, first.isReady, waitTimeout, pollInterval)
-		connection := apitest.DialLive(t, first.url, c.Supervisor.IssueToken())
-		require.Equal(t, api.LiveEventTypeReady, connection.ReadEvent().Type)
-		return connection
-	}
-	connection := connectDashboard()
+	connection := c.connectDashboard(first)
 	c.redis.Kill()
 	c.cutDatabaseConnections()
 	require.Equal(t, websocket.CloseServiceRestart, connection.ReadCloseCode())
-	connection = connectDashboard()
+	connection = c.connectDashboard(first)
 
 	load := &writeLoad{cluster: c, servers: []*process{second}}
 	reportID := load.postUntilAcknowledged(0, c.Citizen, "/reports", apitest.BuildReportInput(apitest.CityCenter))

@@ -44,7 +44,7 @@ func (c *Client) ConnectLive() *LiveConnection {
 // ReadEvent waits for the next event.
 func (l *LiveConnection) ReadEvent() api.LiveEvent {
 	l.t.Helper()
-	event, err := l.read()
+	event, err := l.TryReadEvent()
 	require.NoError(l.t, err)
 	return event
 }
@@ -52,13 +52,14 @@ func (l *LiveConnection) ReadEvent() api.LiveEvent {
 // ReadCloseCode requires the server to close the connection next, and returns the close code.
 func (l *LiveConnection) ReadCloseCode() int {
 	l.t.Helper()
-	event, err := l.read()
+	event, err := l.TryReadEvent()
 	closeError, isClosed := errors.AsType[*websocket.CloseError](err)
 	require.True(l.t, isClosed, "expected a close frame, got event %v and error %v", event, err)
 	return closeError.Code
 }
 
-func (l *LiveConnection) read() (event api.LiveEvent, err error) {
+// TryReadEvent is ReadEvent for a connection that the server may close.
+func (l *LiveConnection) TryReadEvent() (event api.LiveEvent, err error) {
 	if err := l.connection.SetReadDeadline(time.Now().Add(liveReadTimeout)); err != nil {
 		return event, err
 	}
