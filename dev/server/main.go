@@ -61,7 +61,9 @@ func runDevServer(ctx context.Context) error {
 	}
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return app.ServeHTTP(ctx, "INBOX_ADDRESS", settings.InboxAddress, inbox.NewHandler(fakes)) })
+	group.Go(func() error {
+		return app.ServeHTTP(ctx, "INBOX_ADDRESS", settings.InboxAddress, inbox.NewHandler(fakes))
+	})
 	group.Go(func() error {
 		if err := prepareDatabase(ctx, settings, dependencies); err != nil {
 			return err

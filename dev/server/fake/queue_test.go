@@ -25,7 +25,7 @@ func TestQueueRunsEnqueuedAndRecurringJobs(t *testing.T) {
 			actual = id
 			return nil
 		}},
-		jobs.Recurring("stop", "@every 2s", func(context.Context) error {
+		jobs.DefineRecurring("stop", "@every 2s", func(context.Context) error {
 			stop()
 			return nil
 		}),

@@ -38,7 +38,7 @@ func Run(ctx context.Context, options Options) error {
 	err := options.DB.QueryRow(ctx, `
 		SELECT EXISTS (SELECT FROM zones), EXISTS (SELECT FROM citations WHERE id = $1),
 		       (SELECT greatest(max(created_at), $2) FROM reports)`,
-		facilityCitationID, clock.StartOfDay(now).AddDate(0, 0, -historyDays),
+		facilityCitationID, clock.GetStartOfDay(now).AddDate(0, 0, -historyDays),
 	).Scan(&hasZones, &isSeeded, &newestReportAt)
 	if err != nil {
 		return fmt.Errorf("read seed state: %w", err)
@@ -93,7 +93,7 @@ func (g *generator) runInTransaction(ctx context.Context, db *database.DB, steps
 // listDays returns the midnight of each calendar day from since to now.
 func (g *generator) listDays() []time.Time {
 	var days []time.Time
-	for midnight := clock.StartOfDay(g.since); !midnight.After(g.now); midnight = midnight.AddDate(0, 0, 1) {
+	for midnight := clock.GetStartOfDay(g.since); !midnight.After(g.now); midnight = midnight.AddDate(0, 0, 1) {
 		days = append(days, midnight)
 	}
 	return days

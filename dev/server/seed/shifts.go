@@ -41,7 +41,7 @@ func (g *generator) createShifts(ctx context.Context) error {
 		currentStartAt := g.now.Add(-130 * time.Minute)
 		for _, midnight := range g.listDays() {
 			startAt := midnight.Add(6*time.Hour + g.pickDelay(5*time.Minute))
-			if startAt.After(g.since) && midnight.Before(clock.StartOfDay(currentStartAt)) && midnight.Weekday() != time.Sunday {
+			if startAt.After(g.since) && midnight.Before(clock.GetStartOfDay(currentStartAt)) && midnight.Weekday() != time.Sunday {
 				shifts = append(shifts, g.buildShift(worker.UUID, startAt, cityCenter))
 			}
 		}

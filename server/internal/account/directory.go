@@ -20,8 +20,7 @@ func (s *Service) ListUsers(ctx context.Context, params api.ListUsersParams) (ap
 		return result, err
 	}
 	conditions := buildUserConditions(params)
-	err = s.DB.QueryRow(ctx, `SELECT count(*) FROM users WHERE `+conditions.SQL(),
-		conditions.Arguments...).Scan(&result.TotalCount)
+	result.TotalCount, err = database.CountRows(ctx, s.DB, "users", conditions)
 	if err != nil {
 		return result, fmt.Errorf("count users: %w", err)
 	}

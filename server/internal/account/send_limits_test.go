@@ -91,7 +91,7 @@ func TestSMSBudgetResetsAtMidnightOfTheDeployment(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t, withLimits(1, 100))
 	server.ObtainCode(phone)
-	midnight := clock.StartOfDay(server.Clock.Now()).AddDate(0, 0, 1)
+	midnight := clock.GetStartOfDay(server.Clock.Now()).AddDate(0, 0, 1)
 
 	server.Clock.Set(midnight.Add(-time.Second))
 	server.RequestCode(phone).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeOtpChannelUnavailable)

@@ -131,9 +131,9 @@ func (s *SignInService) VerifyCode(ctx context.Context, verification api.OtpVeri
 	return session, err
 }
 
-// Jobs returns the job definitions of this package.
-func (s *SignInService) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring(JobExpireCodes, "@every 10m", func(ctx context.Context) error {
+// ListJobs returns the job definitions of this package.
+func (s *SignInService) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring(JobExpireCodes, "@every 10m", func(ctx context.Context) error {
 		_, err := s.DB.Exec(ctx, `DELETE FROM otp_codes WHERE created_at < $1`, s.Clock.Now().Add(-sendLimitWindow))
 		return err
 	})}

@@ -45,11 +45,11 @@ func buildInput(point geo.Point) api.AlertInput {
 	return api.AlertInput{Lat: &point.Lat, Lon: &point.Lon, AccuracyM: new(12.4)}
 }
 
-func (c city) raise(input api.AlertInput) api.Alert {
+func (c city) raiseAlert(input api.AlertInput) api.Alert {
 	return apitest.Decode[api.Alert](c.citizen.Post("/alerts", input))
 }
 
-func (c city) reload(alert api.Alert) api.Alert {
+func (c city) reloadAlert(alert api.Alert) api.Alert {
 	return apitest.Decode[api.Alert](c.citizen.Get("/alerts/" + alert.ID.String()))
 }
 
@@ -57,7 +57,7 @@ func TestAlertGoesToNearestCenterByHaversineDistance(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 
-	actual := city.raise(buildInput(apitest.CityCenter))
+	actual := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	assert.Equal(t, &city.nearCenter, actual.HelpCenter)
 	assert.InDelta(t, 990, *actual.DistanceMeters, 0.01)
@@ -67,7 +67,7 @@ func TestAlertOutsideEveryZoneIsAccepted(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 
-	actual := city.raise(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
+	actual := city.raiseAlert(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
 
 	assert.Equal(t, &city.farCenter.ID, actual.HelpCenterID)
 }
@@ -77,14 +77,14 @@ func TestAlertWithoutPositionGoesToCenterNearestHomeArea(t *testing.T) {
 	city := newCity(t)
 	city.citizen.Patch("/me", map[string]any{"homeAreaId": city.CreateArea("Hill", farPoint).ID}).RequireSuccess()
 
-	assert.Equal(t, &city.farCenter.ID, city.raise(api.AlertInput{}).HelpCenterID)
+	assert.Equal(t, &city.farCenter.ID, city.raiseAlert(api.AlertInput{}).HelpCenterID)
 }
 
 func TestAlertWithoutPositionGoesToChosenCenter(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 
-	assert.Equal(t, &city.farCenter.ID, city.raise(api.AlertInput{HelpCenterID: &city.farCenter.ID}).HelpCenterID)
+	assert.Equal(t, &city.farCenter.ID, city.raiseAlert(api.AlertInput{HelpCenterID: &city.farCenter.ID}).HelpCenterID)
 }
 
 func TestAlertWithoutPositionOrHomeAreaAsksForCenter(t *testing.T) {
@@ -105,7 +105,7 @@ func TestAlertInDeploymentWithoutCenterIsRecordedAsFailed(t *testing.T) {
 func TestAlertIsHiddenFromOtherUsers(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	city.CreateUser(api.RoleCitizen).Get("/alerts/"+alert.ID.String()).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
@@ -113,7 +113,7 @@ func TestAlertIsHiddenFromOtherUsers(t *testing.T) {
 // reachLimit raises three alerts a minute apart, and returns the last one.
 func (c city) reachLimit() (latest api.Alert) {
 	for range 3 {
-		latest = c.raise(buildInput(apitest.CityCenter))
+		latest = c.raiseAlert(buildInput(apitest.CityCenter))
 		c.Clock.Advance(time.Minute)
 	}
 	return latest

@@ -42,12 +42,12 @@ type delivery struct {
 	CallerContact  string
 }
 
-// Jobs returns the job that delivers one alert, and the recurring job that queues again whatever a
+// ListJobs returns the job that delivers one alert, and the recurring job that queues again whatever a
 // crash or a queue outage left pending.
-func (s *Service) Jobs() []jobs.Definition {
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
-		{Type: deliverJobType, Handle: s.deliver},
-		jobs.Recurring(recoverJobType, "@every 15s", s.enqueuePending),
+		{Type: deliverJobType, Handle: s.deliverAlert},
+		jobs.DefineRecurring(recoverJobType, "@every 15s", s.enqueuePending),
 	}
 }
 
@@ -64,9 +64,9 @@ func (s *Service) enqueuePending(ctx context.Context) error {
 	return err
 }
 
-// deliver sends the SMS of a pending alert. A lease, rather than a row lock, keeps other jobs from
+// deliverAlert sends the SMS of a pending alert. A lease, rather than a row lock, keeps other jobs from
 // sending it too, so a slow gateway holds no database connection and blocks no acknowledgement.
-func (s *Service) deliver(ctx context.Context, id uuid.UUID) error {
+func (s *Service) deliverAlert(ctx context.Context, id uuid.UUID) error {
 	now := s.Clock.Now()
 	leased, err := database.CollectOneRow(ctx, s.DB, pgx.RowToStructByName[delivery], `
 		UPDATE alerts a SET leased_until = $3

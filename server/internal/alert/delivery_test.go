@@ -19,12 +19,12 @@ import (
 func TestAlertIsSentOnlyOnceTheGatewayAccepts(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	city.RunJobs()
 
 	assert.Equal(t, api.AlertStatusPending, alert.Status)
-	assert.Equal(t, api.AlertStatusSent, city.reload(alert).Status)
+	assert.Equal(t, api.AlertStatusSent, city.reloadAlert(alert).Status)
 }
 
 func TestAlertSMSBody(t *testing.T) {
@@ -43,7 +43,7 @@ func TestAlertSMSBody(t *testing.T) {
 		{"no fix", api.AlertInput{HelpCenterID: &city.nearCenter.ID}, "SOS location unknown 2026-03-02 10:00 from +919000000001"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			city.raise(testCase.input)
+			city.raiseAlert(testCase.input)
 			city.RunJobs()
 
 			messages := city.SMS.ListMessages()
@@ -55,7 +55,7 @@ func TestAlertSMSBody(t *testing.T) {
 func TestAlertUsesTheUrgentQueue(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.raise(buildInput(apitest.CityCenter))
+	city.raiseAlert(buildInput(apitest.CityCenter))
 
 	assert.True(t, city.Queue.Flush()[0].IsUrgent)
 }
@@ -63,43 +63,43 @@ func TestAlertUsesTheUrgentQueue(t *testing.T) {
 func TestAlertIsRetriedAfterGatewayFailure(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 	city.SMS.SetError(errors.New("gateway is down"))
 	require.Error(t, city.TryJobs())
-	require.Equal(t, api.AlertStatusPending, city.reload(alert).Status)
+	require.Equal(t, api.AlertStatusPending, city.reloadAlert(alert).Status)
 
 	city.SMS.SetError(nil)
 	city.RunJobs()
 
-	assert.Equal(t, api.AlertStatusSent, city.reload(alert).Status)
+	assert.Equal(t, api.AlertStatusSent, city.reloadAlert(alert).Status)
 }
 
 func TestAlertFailsAfterFiveMinutesOfGatewayFailure(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 	city.SMS.SetError(errors.New("gateway is down"))
 	city.Clock.Advance(5 * time.Minute)
 
 	city.RunJobs()
 
-	assert.Equal(t, api.AlertStatusFailed, city.reload(alert).Status)
+	assert.Equal(t, api.AlertStatusFailed, city.reloadAlert(alert).Status)
 }
 
 func TestAlertFailsAtOnceWithoutSMSProvider(t *testing.T) {
 	t.Parallel()
 	city := newCity(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.SMS = nil })
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	city.RunJobs()
 
-	assert.Equal(t, api.AlertStatusFailed, city.reload(alert).Status)
+	assert.Equal(t, api.AlertStatusFailed, city.reloadAlert(alert).Status)
 }
 
 func TestAlertLostByTheQueueIsRecovered(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.raise(buildInput(apitest.CityCenter))
+	city.raiseAlert(buildInput(apitest.CityCenter))
 	city.Queue.Flush()
 
 	city.RunRecurringJob("alert:recover")
@@ -110,7 +110,7 @@ func TestAlertLostByTheQueueIsRecovered(t *testing.T) {
 func TestAlertLeasedByCrashedServerIsSentWhenTheLeaseEnds(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.raise(buildInput(apitest.CityCenter))
+	city.raiseAlert(buildInput(apitest.CityCenter))
 	city.Exec(`UPDATE alerts SET leased_until = $1`, city.Clock.Now().Add(20*time.Second))
 	city.RunJobs()
 	require.Empty(t, city.SMS.ListMessages())
@@ -124,12 +124,12 @@ func TestAlertLeasedByCrashedServerIsSentWhenTheLeaseEnds(t *testing.T) {
 func TestConcurrentJobsSendAlertOnce(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
-	deliver := city.Alerts.Jobs()[0].Handle
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
+	deliverAlert := city.Alerts.ListJobs()[0].Handle
 
 	var jobs sync.WaitGroup
 	for range 8 {
-		jobs.Go(func() { assert.NoError(t, deliver(t.Context(), alert.ID)) })
+		jobs.Go(func() { assert.NoError(t, deliverAlert(t.Context(), alert.ID)) })
 	}
 	jobs.Wait()
 

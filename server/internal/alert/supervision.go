@@ -30,14 +30,14 @@ func (s *Service) List(ctx context.Context, caller auth.Caller, params api.ListA
 	}
 	unacknowledgedConditions := buildScopeConditions(caller)
 	unacknowledgedConditions.Add("a.acknowledged_at IS NULL")
-	if table.UnacknowledgedCount, err = reference.CountRows(ctx, s.DB, "alerts a", unacknowledgedConditions); err != nil {
+	if table.UnacknowledgedCount, err = database.CountRows(ctx, s.DB, "alerts a", unacknowledgedConditions); err != nil {
 		return table, err
 	}
 	conditions := buildScopeConditions(caller)
 	if params.IsAcknowledged != nil {
 		conditions.Add("(a.acknowledged_at IS NOT NULL) = %s", *params.IsAcknowledged)
 	}
-	if table.TotalCount, err = reference.CountRows(ctx, s.DB, "alerts a", conditions); err != nil {
+	if table.TotalCount, err = database.CountRows(ctx, s.DB, "alerts a", conditions); err != nil {
 		return table, err
 	}
 

@@ -13,7 +13,7 @@ import (
 	"saaf.app/server/internal/geo"
 )
 
-func acknowledge(client *apitest.Client, alert api.Alert) *apitest.Response {
+func acknowledgeAlert(client *apitest.Client, alert api.Alert) *apitest.Response {
 	return client.Post("/alerts/"+alert.ID.String()+"/acknowledge", nil)
 }
 
@@ -28,8 +28,8 @@ func listAlertIDs(client *apitest.Client, query string) []uuid.UUID {
 func TestSupervisorsSeeOwnZonesAndAlertsOutsideEveryZone(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	insideAlert := city.raise(buildInput(apitest.CityCenter))
-	outsideAlert := city.raise(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
+	insideAlert := city.raiseAlert(buildInput(apitest.CityCenter))
+	outsideAlert := city.raiseAlert(buildInput(geo.Point{Lat: 28.6, Lon: 77.2}))
 
 	assert.Equal(t, []uuid.UUID{outsideAlert.ID, insideAlert.ID}, listAlertIDs(city.CreateUser(api.RoleSupervisor, city.zone.ID), ""))
 	assert.Equal(t, []uuid.UUID{outsideAlert.ID}, listAlertIDs(city.CreateUser(api.RoleSupervisor), ""))
@@ -38,7 +38,7 @@ func TestSupervisorsSeeOwnZonesAndAlertsOutsideEveryZone(t *testing.T) {
 func TestAlertRecordHasCallbackContactAndAddress(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.raise(buildInput(apitest.CityCenter))
+	city.raiseAlert(buildInput(apitest.CityCenter))
 
 	actual := apitest.Decode[api.AlertTable](city.CreateUser(api.RoleAdmin).Get("/alerts")).Items[0]
 
@@ -50,8 +50,8 @@ func TestListAlertsFiltersByAcknowledgement(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 	admin := city.CreateUser(api.RoleAdmin)
-	acknowledge(admin, city.raise(buildInput(apitest.CityCenter))).RequireSuccess()
-	openAlert := city.raise(buildInput(apitest.CityCenter))
+	acknowledgeAlert(admin, city.raiseAlert(buildInput(apitest.CityCenter))).RequireSuccess()
+	openAlert := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	assert.Equal(t, []uuid.UUID{openAlert.ID}, listAlertIDs(admin, "isAcknowledged=false"))
 	assert.Equal(t, 1, apitest.Decode[api.AlertTable](admin.Get("/alerts")).UnacknowledgedCount)
@@ -62,7 +62,7 @@ func TestNewAlertReachesSupervisorLive(t *testing.T) {
 	city := newCity(t)
 	connection := city.CreateUser(api.RoleSupervisor, city.zone.ID).ConnectLive()
 
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
 	assert.Equal(t, api.LiveEvent{Type: api.LiveEventTypeAlertChanged, ID: &alert.ID, ZoneID: &city.zone.ID}, connection.ReadEvent())
 }
@@ -70,19 +70,19 @@ func TestNewAlertReachesSupervisorLive(t *testing.T) {
 func TestCallerSeesAcknowledgement(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
-	acknowledge(city.CreateUser(api.RoleSupervisor, city.zone.ID), alert).RequireSuccess()
+	acknowledgeAlert(city.CreateUser(api.RoleSupervisor, city.zone.ID), alert).RequireSuccess()
 
-	assert.Equal(t, api.AlertStatusAcknowledged, city.reload(alert).Status)
+	assert.Equal(t, api.AlertStatusAcknowledged, city.reloadAlert(alert).Status)
 }
 
 func TestRepeatedAcknowledgementNotifiesCallerOnce(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert, admin := city.raise(buildInput(apitest.CityCenter)), city.CreateUser(api.RoleAdmin)
+	alert, admin := city.raiseAlert(buildInput(apitest.CityCenter)), city.CreateUser(api.RoleAdmin)
 
-	apitest.SendConcurrently(4, func(int) *apitest.Response { return acknowledge(admin, alert) })
+	apitest.SendConcurrently(4, func(int) *apitest.Response { return acknowledgeAlert(admin, alert) })
 
 	actual := apitest.Decode[api.NotificationPage](city.citizen.Get("/notifications")).Items
 	require.Len(t, actual, 1)
@@ -92,7 +92,7 @@ func TestRepeatedAcknowledgementNotifiesCallerOnce(t *testing.T) {
 func TestAcknowledgedAlertIsStillSent(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	acknowledge(city.CreateUser(api.RoleAdmin), city.raise(buildInput(apitest.CityCenter))).RequireSuccess()
+	acknowledgeAlert(city.CreateUser(api.RoleAdmin), city.raiseAlert(buildInput(apitest.CityCenter))).RequireSuccess()
 
 	city.RunJobs()
 
@@ -102,7 +102,7 @@ func TestAcknowledgedAlertIsStillSent(t *testing.T) {
 func TestSupervisorOfOtherZoneCannotAcknowledge(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	alert := city.raise(buildInput(apitest.CityCenter))
+	alert := city.raiseAlert(buildInput(apitest.CityCenter))
 
-	acknowledge(city.CreateUser(api.RoleSupervisor), alert).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+	acknowledgeAlert(city.CreateUser(api.RoleSupervisor), alert).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }

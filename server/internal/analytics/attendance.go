@@ -49,7 +49,7 @@ func (s *Service) GetAttendanceMetrics(ctx context.Context, caller auth.Caller, 
 			expectedTotal += metrics.WorkerCount
 		}
 	}
-	metrics.AttendanceRate = divide(presentTotal, expectedTotal)
+	metrics.AttendanceRate = computeRatio(presentTotal, expectedTotal)
 	return metrics, nil
 }
 

@@ -66,7 +66,7 @@ func (c completions) toAPI() api.Completions {
 		CompletedCount:   c.completedCount,
 		ConfirmedCount:   c.confirmedCount,
 		ReopenedCount:    c.reopenedCount,
-		ConfirmationRate: divide(c.confirmedCount, c.completedCount),
-		ReopenRate:       divide(c.reopenedCount, c.completedCount),
+		ConfirmationRate: computeRatio(c.confirmedCount, c.completedCount),
+		ReopenRate:       computeRatio(c.reopenedCount, c.completedCount),
 	}
 }

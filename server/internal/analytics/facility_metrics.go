@@ -48,7 +48,7 @@ func (s *Service) GetFacilityMetrics(ctx context.Context, caller auth.Caller, fi
 	metrics, starTotal := api.FacilityMetrics{Types: []api.FacilityTypeMetrics{}}, 0
 	for _, t := range totals {
 		metrics.Types = append(metrics.Types, api.FacilityTypeMetrics{
-			Type: t.Type, FacilityCount: t.FacilityCount, RatingCount: t.RatingCount, AvgRating: divide(t.StarTotal, t.RatingCount),
+			Type: t.Type, FacilityCount: t.FacilityCount, RatingCount: t.RatingCount, AvgRating: computeRatio(t.StarTotal, t.RatingCount),
 		})
 		metrics.FacilityCount += t.FacilityCount
 		metrics.RatingCount += t.RatingCount
@@ -58,7 +58,7 @@ func (s *Service) GetFacilityMetrics(ctx context.Context, caller auth.Caller, fi
 		metrics.StatusCounts.Unknown += t.FacilityCount - t.CleanCount - t.NeedsAttentionCount - t.DirtyCount
 		starTotal += t.StarTotal
 	}
-	metrics.AvgRating = divide(starTotal, metrics.RatingCount)
+	metrics.AvgRating = computeRatio(starTotal, metrics.RatingCount)
 
 	conditions.Add("f.rating_count >= %s", minRankedRatingCount)
 	query := `

@@ -48,7 +48,7 @@ func summarizePreviousPeriod(ctx context.Context, reader rollupReader) (*api.Rep
 		return nil, nil, nil
 	}
 	reader.filter.From, reader.filter.To = new((start - date(dayCount)).toAPI()), new((start - 1).toAPI())
-	var total tally
+	var total accumulator
 	err := reader.visitRollups(ctx, true, summaryColumns, total.addRollup)
 	return new(total.summarize()), &dayCount, err
 }
@@ -56,18 +56,18 @@ func summarizePreviousPeriod(ctx context.Context, reader rollupReader) (*api.Rep
 // A breakdown adds up rollups by zone, interval and category.
 type breakdown struct {
 	isMonthly  bool
-	zones      map[uuid.UUID]*tally
-	intervals  map[date]*tally
-	categories [len(categories)]tally
+	zones      map[uuid.UUID]*accumulator
+	intervals  map[date]*accumulator
+	categories [len(categories)]accumulator
 }
 
 func newBreakdown(p period) *breakdown {
 	b := &breakdown{
 		isMonthly: p.countDays() > maxDailyTrendDays,
-		zones:     map[uuid.UUID]*tally{}, intervals: map[date]*tally{},
+		zones:     map[uuid.UUID]*accumulator{}, intervals: map[date]*accumulator{},
 	}
 	for _, part := range p.split(b.isMonthly) {
-		b.intervals[b.getIntervalStart(part)] = &tally{}
+		b.intervals[b.getIntervalStart(part)] = &accumulator{}
 	}
 	return b
 }
@@ -81,7 +81,7 @@ func (b *breakdown) getIntervalStart(p period) date {
 
 func (b *breakdown) addRollup(r rollup) {
 	if b.zones[r.zoneID] == nil {
-		b.zones[r.zoneID] = &tally{}
+		b.zones[r.zoneID] = &accumulator{}
 	}
 	b.zones[r.zoneID].addRollup(r)
 	b.intervals[b.getIntervalStart(r.period)].addCounts(r)
@@ -91,9 +91,9 @@ func (b *breakdown) addRollup(r rollup) {
 }
 
 func (b *breakdown) summarize() api.ReportSummary {
-	var total tally
+	var total accumulator
 	for _, zone := range b.zones {
-		total.addTally(zone)
+		total.addAccumulator(zone)
 	}
 	return total.summarize()
 }

@@ -22,9 +22,9 @@ type Service struct {
 	Clock clock.Clock
 }
 
-// Jobs returns the recurring refresh of the rollups.
-func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring("analytics:refresh_rollups", "@every 1m", s.RefreshRollups)}
+// ListJobs returns the recurring refresh of the rollups.
+func (s *Service) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring("analytics:refresh_rollups", "@every 1m", s.RefreshRollups)}
 }
 
 // runInSnapshot runs work in a transaction whose statements all see the same data.
@@ -34,8 +34,8 @@ func (s *Service) runInSnapshot(ctx context.Context, work func(tx pgx.Tx) error)
 	return pgx.BeginTxFunc(ctx, s.DB.Pool(), options, work)
 }
 
-// divide returns nil if denominator is 0.
-func divide(numerator, denominator int) *float64 {
+// computeRatio returns nil if denominator is 0.
+func computeRatio(numerator, denominator int) *float64 {
 	if denominator == 0 {
 		return nil
 	}

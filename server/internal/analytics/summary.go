@@ -2,26 +2,26 @@ package analytics
 
 import "saaf.app/server/api"
 
-// A tally adds up the counts of rollups, and optionally their resolution times.
-type tally struct {
+// An accumulator adds up the counts of rollups, and optionally their resolution times.
+type accumulator struct {
 	counts      [measureCount]int
 	resolutions histogram
 }
 
-func (t *tally) addCounts(r rollup) {
+func (t *accumulator) addCounts(r rollup) {
 	for key, count := range decodeCounter(r.counts) {
 		t.counts[key%measureCount] += count
 	}
 }
 
-func (t *tally) addRollup(r rollup) {
+func (t *accumulator) addRollup(r rollup) {
 	t.addCounts(r)
 	for bucket, count := range decodeCounter(r.resolutions) {
 		t.resolutions.add(bucket, count)
 	}
 }
 
-func (t *tally) addTally(other *tally) {
+func (t *accumulator) addAccumulator(other *accumulator) {
 	for measure, count := range other.counts {
 		t.counts[measure] += count
 	}
@@ -30,7 +30,7 @@ func (t *tally) addTally(other *tally) {
 	}
 }
 
-func (t *tally) summarize() api.ReportSummary {
+func (t *accumulator) summarize() api.ReportSummary {
 	reportCount := 0
 	for _, measure := range measuresByStatus {
 		reportCount += t.counts[measure]
@@ -51,10 +51,10 @@ func (t *tally) summarize() api.ReportSummary {
 		EverResolvedCount:       t.counts[measureEverResolved],
 		ReopenedCount:           t.counts[measureReopened],
 		ConfirmedCount:          t.counts[measureConfirmed],
-		ComplianceRate:          divide(t.counts[measureMet], t.counts[measureDue]),
-		ReopenRate:              divide(t.counts[measureReopened], t.counts[measureEverResolved]),
-		ConfirmationRate:        divide(t.counts[measureConfirmed], t.counts[measureEverResolved]),
-		RejectionRate:           divide(t.counts[measureRejected], reportCount),
+		ComplianceRate:          computeRatio(t.counts[measureMet], t.counts[measureDue]),
+		ReopenRate:              computeRatio(t.counts[measureReopened], t.counts[measureEverResolved]),
+		ConfirmationRate:        computeRatio(t.counts[measureConfirmed], t.counts[measureEverResolved]),
+		RejectionRate:           computeRatio(t.counts[measureRejected], reportCount),
 		MedianResolutionSeconds: t.resolutions.getMedianSeconds(),
 	}
 }

@@ -64,7 +64,7 @@ func (s *Service) ListWorkers(ctx context.Context, caller auth.Caller, params ap
 		conditions.Add("(s.id IS NOT NULL) = %s", *params.IsOnShift)
 	}
 	const source = `users u LEFT JOIN shifts s ON s.worker_id = u.id AND s.end_at IS NULL`
-	err = s.DB.QueryRow(ctx, `SELECT count(*) FROM `+source+` WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&result.TotalCount)
+	result.TotalCount, err = database.CountRows(ctx, s.DB, source, *conditions)
 	if err != nil {
 		return result, fmt.Errorf("count workers: %w", err)
 	}
@@ -140,7 +140,7 @@ func (s *Service) ListWorkerShifts(
 	}
 	conditions := buildShiftConditions(filter)
 	conditions.Add("s.worker_id = %s", workerID)
-	err = s.DB.QueryRow(ctx, `SELECT count(*) FROM shifts s WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&result.TotalCount)
+	result.TotalCount, err = database.CountRows(ctx, s.DB, "shifts s", *conditions)
 	if err != nil {
 		return result, fmt.Errorf("count the shifts of worker %s: %w", workerID, err)
 	}

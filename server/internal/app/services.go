@@ -71,18 +71,18 @@ func NewServices(config config.Config, db *database.DB, dependencies Dependencie
 // ListJobs returns every job definition.
 func (s *Services) ListJobs() []jobs.Definition {
 	return slices.Concat(
-		s.Responses.Jobs(),
-		s.Notifications.Jobs(),
-		s.SignIn.Jobs(),
-		s.Deletions.Jobs(),
-		s.Imports.Jobs(),
-		s.Analytics.Jobs(),
-		s.Alerts.Jobs(), s.Facilities.Jobs(),
-		s.Media.Jobs(),
-		s.Shifts.Jobs(),
-		s.Dispatch.Jobs(),
-		s.Verification.Jobs(),
-		s.Escalation.Jobs(),
+		s.Responses.ListJobs(),
+		s.Notifications.ListJobs(),
+		s.SignIn.ListJobs(),
+		s.Deletions.ListJobs(),
+		s.Imports.ListJobs(),
+		s.Analytics.ListJobs(),
+		s.Alerts.ListJobs(), s.Facilities.ListJobs(),
+		s.Media.ListJobs(),
+		s.Shifts.ListJobs(),
+		s.Dispatch.ListJobs(),
+		s.Verification.ListJobs(),
+		s.Escalation.ListJobs(),
 	)
 }
 

@@ -55,7 +55,7 @@ func (s *Service) List(ctx context.Context, params api.ListAreasParams) (result 
 	if params.ZoneID != nil {
 		conditions.Add("a.zone_id = %s", *params.ZoneID)
 	}
-	if result.TotalCount, err = reference.CountRows(ctx, s.DB, areaTables, conditions); err != nil {
+	if result.TotalCount, err = database.CountRows(ctx, s.DB, areaTables, conditions); err != nil {
 		return result, err
 	}
 
@@ -80,16 +80,16 @@ func (s *Service) List(ctx context.Context, params api.ListAreasParams) (result 
 
 // Create stores an area in the zone that covers its center point.
 func (s *Service) Create(ctx context.Context, input api.AreaInput) (api.Area, error) {
-	return s.save(ctx, database.NewID(), input,
+	return s.saveArea(ctx, database.NewID(), input,
 		`INSERT INTO areas (id, zone_id, name, lat, lon) VALUES ($1, $2, $3, $4, $5)`)
 }
 
 // Update replaces the name and the center point of an area.
 func (s *Service) Update(ctx context.Context, id uuid.UUID, input api.AreaInput) (api.Area, error) {
-	return s.save(ctx, id, input, `UPDATE areas SET zone_id = $2, name = $3, lat = $4, lon = $5 WHERE id = $1`)
+	return s.saveArea(ctx, id, input, `UPDATE areas SET zone_id = $2, name = $3, lat = $4, lon = $5 WHERE id = $1`)
 }
 
-func (s *Service) save(ctx context.Context, id uuid.UUID, input api.AreaInput, statement string) (api.Area, error) {
+func (s *Service) saveArea(ctx context.Context, id uuid.UUID, input api.AreaInput, statement string) (api.Area, error) {
 	name, err := reference.RequireText("name", input.Name)
 	if err != nil {
 		return api.Area{}, err

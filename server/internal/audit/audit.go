@@ -50,8 +50,7 @@ func ListEntries(
 	if params.Action != nil {
 		conditions.Add("entry.action = %s", *params.Action)
 	}
-	err = querier.QueryRow(ctx, `SELECT count(*) FROM audit_entries entry WHERE `+conditions.SQL(),
-		conditions.Arguments...).Scan(&result.TotalCount)
+	result.TotalCount, err = database.CountRows(ctx, querier, "audit_entries entry", conditions)
 	if err != nil {
 		return result, fmt.Errorf("count audit entries: %w", err)
 	}

@@ -35,16 +35,16 @@ func (s *Service) List(ctx context.Context) ([]api.Citation, error) {
 
 // Create stores a citation.
 func (s *Service) Create(ctx context.Context, input api.CitationInput) (api.Citation, error) {
-	return s.save(ctx, database.NewID(), input, `INSERT INTO citations (`+citationColumns+`) VALUES ($1, $2, $3, $4, $5)`)
+	return s.saveCitation(ctx, database.NewID(), input, `INSERT INTO citations (`+citationColumns+`) VALUES ($1, $2, $3, $4, $5)`)
 }
 
 // Update replaces every field of a citation.
 func (s *Service) Update(ctx context.Context, id uuid.UUID, input api.CitationInput) (api.Citation, error) {
-	return s.save(ctx, id, input,
+	return s.saveCitation(ctx, id, input,
 		`UPDATE citations SET title = $2, issuer = $3, published_on = $4, reference = $5 WHERE id = $1`)
 }
 
-func (s *Service) save(ctx context.Context, id uuid.UUID, input api.CitationInput, statement string) (api.Citation, error) {
+func (s *Service) saveCitation(ctx context.Context, id uuid.UUID, input api.CitationInput, statement string) (api.Citation, error) {
 	title, err := reference.RequireText("title", input.Title)
 	if err != nil {
 		return api.Citation{}, err

@@ -21,8 +21,8 @@ func (s System) Now() time.Time {
 	return time.Now().In(s.Location).Truncate(time.Microsecond)
 }
 
-// StartOfDay returns midnight of the instant's calendar day, in the instant's location.
-func StartOfDay(instant time.Time) time.Time {
+// GetStartOfDay returns midnight of the instant's calendar day, in the instant's location.
+func GetStartOfDay(instant time.Time) time.Time {
 	year, month, day := instant.Date()
 	return time.Date(year, month, day, 0, 0, 0, 0, instant.Location())
 }

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"context"
 	"fmt"
 	"strconv"
 	"strings"
@@ -34,6 +35,12 @@ func (c *Conditions) SQL() string {
 		return "true"
 	}
 	return strings.Join(c.clauses, " AND ")
+}
+
+// CountRows returns the number of rows of tables, a FROM clause, that match conditions.
+func CountRows(ctx context.Context, querier Querier, tables string, conditions Conditions) (rowCount int, err error) {
+	err = querier.QueryRow(ctx, `SELECT count(*) FROM `+tables+` WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&rowCount)
+	return rowCount, err
 }
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)

@@ -66,11 +66,11 @@ func (s *Service) RequestDeletion(ctx context.Context, actorID, userID uuid.UUID
 	})
 }
 
-// Jobs returns the job definitions of this package.
-func (s *Service) Jobs() []jobs.Definition {
+// ListJobs returns the job definitions of this package.
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
 		{Type: JobEraseUser, Handle: s.eraseUser},
-		jobs.Recurring(JobErasePending, "@every 10m", s.erasePending),
+		jobs.DefineRecurring(JobErasePending, "@every 10m", s.erasePending),
 	}
 }
 

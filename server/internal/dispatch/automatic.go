@@ -107,8 +107,8 @@ func (s *Service) dispatchReport(ctx context.Context, zoneID uuid.UUID, waiting 
 // lockAndCountTasks serializes assignments to one worker, who can serve several zones. The count is
 // a separate statement so that it sees what the previous holder of the lock committed.
 func lockAndCountTasks(ctx context.Context, tx pgx.Tx, workerID uuid.UUID) (int, error) {
-	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended('dispatch:' || $1, 0))`, workerID.String()); err != nil {
-		return 0, fmt.Errorf("lock worker %s: %w", workerID, err)
+	if err := database.LockName(ctx, tx, "dispatch "+workerID.String()); err != nil {
+		return 0, err
 	}
 	taskCount, err := database.CollectOneRow(ctx, tx, pgx.RowTo[int],
 		`SELECT count(*) FROM tasks WHERE worker_id = $1 AND ended_at IS NULL`, workerID)

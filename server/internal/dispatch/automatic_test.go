@@ -71,7 +71,7 @@ func TestAutomaticAssignmentIsOffByDefault(t *testing.T) {
 	createWorkerOnShift(ward, 0)
 	id := ward.Citizen.SubmitReport(center).ID
 
-	ward.RunRecurringJob("dispatch:sweep")
+	ward.RunRecurringJob("dispatch:all_zones")
 
 	assert.Equal(t, api.ReportStatusSubmitted, ward.Citizen.GetReport(id).Status)
 }
@@ -94,7 +94,7 @@ func TestWaitingReportIsAssignedWhenAShiftStarts(t *testing.T) {
 	require.Nil(t, waiting.Task)
 
 	ward.Worker.StartShift(center)
-	ward.RunRecurringJob("dispatch:sweep")
+	ward.RunRecurringJob("dispatch:all_zones")
 
 	assert.Equal(t, api.ReportStatusAssigned, ward.Citizen.GetReport(waiting.ID).Status)
 }

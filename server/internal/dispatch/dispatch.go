@@ -24,13 +24,13 @@ type Service struct {
 	Lifecycle *lifecycle.Service
 }
 
-// Jobs returns the job that a change enqueues, and the recurring jobs. The sweep also notices new
+// ListJobs returns the job that a change enqueues, and the recurring jobs. DispatchAllZones also notices new
 // shifts and changed zone settings.
-func (s *Service) Jobs() []jobs.Definition {
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
 		{Type: lifecycle.JobTypeDispatchZone, Handle: s.DispatchZone},
-		jobs.Recurring("dispatch:sweep", "@every 15s", s.DispatchAllZones),
-		jobs.Recurring("dispatch:release", "@every 1m", s.ReleaseStalledTasks),
+		jobs.DefineRecurring("dispatch:all_zones", "@every 15s", s.DispatchAllZones),
+		jobs.DefineRecurring("dispatch:release", "@every 1m", s.ReleaseStalledTasks),
 	}
 }
 

@@ -37,7 +37,7 @@ func (w *worker) isOnShift() bool {
 
 // measureDistance needs a worker who is on shift.
 func (w *worker) measureDistance(target geo.Point) float64 {
-	return geo.DistanceMeters(geo.Point{Lat: *w.Lat, Lon: *w.Lon}, target)
+	return geo.ComputeDistanceMeters(geo.Point{Lat: *w.Lat, Lon: *w.Lon}, target)
 }
 
 // computeCost is lower for a better candidate. Any worker on shift costs less than any off shift.

@@ -22,7 +22,7 @@ func (s *Service) Follow(ctx context.Context, userID, id uuid.UUID, pin geo.Poin
 		if err != nil || record.IsWrittenBy(userID) {
 			return err
 		}
-		if math.Round(geo.DistanceMeters(record.Point, pin)) > radiusMeters {
+		if math.Round(geo.ComputeDistanceMeters(record.Point, pin)) > radiusMeters {
 			return apperror.NotFound("nearby report", id)
 		}
 		if !transition.IsUnresolved(record.Status) {

@@ -13,7 +13,7 @@ import (
 	"saaf.app/server/internal/apitest"
 )
 
-func merge(ward *apitest.Ward, primaryID uuid.UUID, duplicateIDs ...uuid.UUID) *apitest.Response {
+func mergeReports(ward *apitest.Ward, primaryID uuid.UUID, duplicateIDs ...uuid.UUID) *apitest.Response {
 	return ward.Supervisor.PostReportAction(primaryID, "merge", api.MergeInput{DuplicateIds: duplicateIDs})
 }
 
@@ -31,7 +31,7 @@ func newMergedPair(t *testing.T) mergedPair {
 	ward := apitest.NewWard(t)
 	pair := mergedPair{Ward: ward, neighbor: ward.CreateUser(api.RoleCitizen), primaryID: ward.Citizen.SubmitReport(center).ID}
 	pair.duplicateID = pair.neighbor.SubmitReport(center).ID
-	merge(ward, pair.primaryID, pair.duplicateID).RequireSuccess()
+	mergeReports(ward, pair.primaryID, pair.duplicateID).RequireSuccess()
 	return pair
 }
 
@@ -127,7 +127,7 @@ func TestMergingAPrimaryCarriesItsDuplicatesAndFollowers(t *testing.T) {
 	pair := newMergedPair(t)
 	createFollower(pair.Ward, pair.primaryID)
 
-	report := apitest.Decode[api.Report](merge(pair.Ward, pair.CreateAssignedReport().ID, pair.primaryID))
+	report := apitest.Decode[api.Report](mergeReports(pair.Ward, pair.CreateAssignedReport().ID, pair.primaryID))
 
 	assert.Equal(t, 3, report.AffectedCount)
 	assert.Equal(t, &report.ID, pair.neighbor.GetReport(pair.duplicateID).MergedIntoID)
@@ -137,7 +137,7 @@ func TestMergingCancelsTheDuplicatesTask(t *testing.T) {
 	t.Parallel()
 	ward := apitest.NewWard(t)
 
-	merge(ward, ward.Citizen.SubmitReport(center).ID, ward.CreateAssignedReport().ID).RequireSuccess()
+	mergeReports(ward, ward.Citizen.SubmitReport(center).ID, ward.CreateAssignedReport().ID).RequireSuccess()
 
 	assert.Empty(t, apitest.Decode[api.TaskList](ward.Worker.Get("/tasks")).Items)
 }
@@ -147,7 +147,7 @@ func TestMergeWithAResolvedReportChangesNothing(t *testing.T) {
 	ward := apitest.NewWard(t)
 	primaryID, submittedID := ward.Citizen.SubmitReport(center).ID, ward.Citizen.SubmitReport(center).ID
 
-	response := merge(ward, primaryID, submittedID, ward.CreateResolvedReport().ID)
+	response := mergeReports(ward, primaryID, submittedID, ward.CreateResolvedReport().ID)
 
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeInvalidTransition)
 	assert.Nil(t, ward.Citizen.GetReport(submittedID).MergedIntoID)
@@ -159,7 +159,7 @@ func TestReportsOfDifferentZonesCannotBeMerged(t *testing.T) {
 	_, otherCenter := ward.CreateOtherZone()
 	ward.Supervisor = ward.CreateUser(api.RoleAdmin)
 
-	response := merge(ward, ward.Citizen.SubmitReport(center).ID, ward.Citizen.SubmitReport(otherCenter).ID)
+	response := mergeReports(ward, ward.Citizen.SubmitReport(center).ID, ward.Citizen.SubmitReport(otherCenter).ID)
 
 	response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeMergeAcrossZones)
 }
@@ -169,7 +169,7 @@ func TestOppositeConcurrentMergesMakeNoCycle(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ids := []uuid.UUID{ward.Citizen.SubmitReport(center).ID, ward.Citizen.SubmitReport(center).ID}
 
-	statuses := apitest.SendConcurrently(2, func(index int) *apitest.Response { return merge(ward, ids[index], ids[1-index]) })
+	statuses := apitest.SendConcurrently(2, func(index int) *apitest.Response { return mergeReports(ward, ids[index], ids[1-index]) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, statuses)
 }

@@ -46,11 +46,11 @@ const (
 		FROM reports r WHERE r.merged_into_id IS NULL AND ` + reportfilter.UnresolvedCondition
 )
 
-// Jobs returns the recurring jobs. Alerts have their own, so that a backlog of reports cannot delay them.
-func (s *Service) Jobs() []jobs.Definition {
+// ListJobs returns the recurring jobs. Alerts have their own, so that a backlog of reports cannot delay them.
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
-		jobs.Recurring("escalation:alerts", "@every 15s", s.EscalateAlerts),
-		jobs.Recurring("escalation:reports", "@every 1m", s.EscalateReports),
+		jobs.DefineRecurring("escalation:alerts", "@every 15s", s.EscalateAlerts),
+		jobs.DefineRecurring("escalation:reports", "@every 1m", s.EscalateReports),
 	}
 }
 

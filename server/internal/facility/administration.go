@@ -23,7 +23,7 @@ func (s *Service) ListRecords(
 		return table, err
 	}
 	conditions := s.buildRecordConditions(caller, params)
-	if table.TotalCount, err = reference.CountRows(ctx, s.DB, "facilities f", conditions); err != nil {
+	if table.TotalCount, err = database.CountRows(ctx, s.DB, "facilities f", conditions); err != nil {
 		return table, err
 	}
 	columns := buildColumns(conditions.Bind(s.Clock.Now())) + `,
@@ -66,20 +66,20 @@ func (s *Service) buildRecordConditions(caller auth.Caller, params api.ListFacil
 
 // Create stores a facility in the zone that covers its position.
 func (s *Service) Create(ctx context.Context, input api.FacilityInput) (api.Facility, error) {
-	return s.save(ctx, database.NewID(), input, `
+	return s.saveFacility(ctx, database.NewID(), input, `
 		INSERT INTO facilities (id, zone_id, type, name, lat, lon, hours, accessibility, source_id)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`)
 }
 
 // Update replaces the description of a facility. Its ratings and manual status remain.
 func (s *Service) Update(ctx context.Context, id uuid.UUID, input api.FacilityInput) (api.Facility, error) {
-	return s.save(ctx, id, input, `
+	return s.saveFacility(ctx, id, input, `
 		UPDATE facilities SET
 			zone_id = $2, type = $3, name = $4, lat = $5, lon = $6, hours = $7, accessibility = $8, source_id = $9
 		WHERE id = $1 AND archived_at IS NULL`)
 }
 
-func (s *Service) save(ctx context.Context, id uuid.UUID, input api.FacilityInput, statement string) (api.Facility, error) {
+func (s *Service) saveFacility(ctx context.Context, id uuid.UUID, input api.FacilityInput, statement string) (api.Facility, error) {
 	name, err := reference.RequireText("name", input.Name)
 	if err != nil {
 		return api.Facility{}, err
@@ -97,7 +97,7 @@ func (s *Service) save(ctx context.Context, id uuid.UUID, input api.FacilityInpu
 	if err != nil {
 		return api.Facility{}, err
 	}
-	return s.get(ctx, id)
+	return s.getFacility(ctx, id)
 }
 
 // SetManualStatus overrides the rated status until the next rating. Unknown clears the override.
@@ -105,7 +105,7 @@ func (s *Service) SetManualStatus(
 	ctx context.Context, id uuid.UUID, status api.CleanlinessStatus,
 ) (facility api.Facility, err error) {
 	err = s.DB.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
-		previous, err := s.lockAndGet(ctx, tx, id)
+		previous, err := s.lockFacility(ctx, tx, id)
 		if err != nil {
 			return err
 		}

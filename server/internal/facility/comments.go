@@ -63,7 +63,7 @@ func (s *Service) ListComments(ctx context.Context, params api.ListCommentsParam
 	if params.Filter != nil && *params.Filter == api.CommentFilterHidden {
 		conditions.Add("r.comment_hidden_at IS NOT NULL")
 	}
-	if table.TotalCount, err = reference.CountRows(ctx, s.DB, "ratings r", conditions); err != nil {
+	if table.TotalCount, err = database.CountRows(ctx, s.DB, "ratings r", conditions); err != nil {
 		return table, err
 	}
 

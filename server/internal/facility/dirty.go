@@ -24,9 +24,9 @@ const turnedDirtyCondition = `
 		AND get_cleanliness_status(f, greatest(f.last_rated_at, f.dirty_detected_at)) <> 'dirty'
 	END`
 
-// Jobs returns the job definitions of this package.
-func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring(JobDetectDirty, "@every 5m", s.detectDirtyFacilities)}
+// ListJobs returns the job definitions of this package.
+func (s *Service) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring(JobDetectDirty, "@every 5m", s.detectDirtyFacilities)}
 }
 
 func (s *Service) detectDirtyFacilities(ctx context.Context) error {

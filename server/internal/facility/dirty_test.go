@@ -22,10 +22,10 @@ func TestSupervisorIsToldOnceWhenRatingsTurnFacilityDirty(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
-	city.rate(4, 1)
+	city.submitRatings(4, 1)
 	require.Empty(t, supervisor.ListNotificationKinds())
 
-	city.rate(1, 1)
+	city.submitRatings(1, 1)
 
 	assert.Equal(t, []api.NotificationKind{api.NotificationKindFacilityDirty}, supervisor.ListNotificationKinds())
 }
@@ -34,9 +34,9 @@ func TestSupervisorIsToldOnceWhenGoodRatingsExpire(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
-	city.rate(5)
+	city.submitRatings(5)
 	city.Clock.Advance(24 * time.Hour)
-	city.rate(1)
+	city.submitRatings(1)
 	city.Clock.Advance(24 * time.Hour)
 
 	city.RunRecurringJob(facility.JobDetectDirty)
@@ -49,7 +49,7 @@ func TestJobDoesNotRepeatTheNotificationOfARating(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
 	supervisor := city.CreateUser(api.RoleSupervisor, city.zone.ID)
-	city.rate(1)
+	city.submitRatings(1)
 	city.Clock.Advance(time.Hour)
 
 	city.RunRecurringJob(facility.JobDetectDirty)

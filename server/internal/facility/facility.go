@@ -38,24 +38,24 @@ func buildColumns(nowSQL string) string {
 		get_cleanliness_status(f, ` + nowSQL + `) AS cleanliness_status`
 }
 
-func (s *Service) get(ctx context.Context, id uuid.UUID) (api.Facility, error) {
+func (s *Service) getFacility(ctx context.Context, id uuid.UUID) (api.Facility, error) {
 	facility, err := database.CollectOneRow(ctx, s.DB, pgx.RowToStructByNameLax[api.Facility],
 		`SELECT `+buildColumns("$2")+` FROM facilities f WHERE f.id = $1 AND f.archived_at IS NULL`, id, s.Clock.Now())
 	return facility, translateNoRows(err, id)
 }
 
-// lockAndGet serializes the writes to a facility. It reads in a second statement, whose snapshot
+// lockFacility serializes the writes to a facility. It reads in a second statement, whose snapshot
 // includes the ratings of the transaction that held the lock before.
-func (s *Service) lockAndGet(ctx context.Context, tx pgx.Tx, id uuid.UUID) (api.Facility, error) {
+func (s *Service) lockFacility(ctx context.Context, tx pgx.Tx, id uuid.UUID) (api.Facility, error) {
 	if _, err := tx.Exec(ctx, `SELECT FROM facilities WHERE id = $1 FOR NO KEY UPDATE`, id); err != nil {
 		return api.Facility{}, err
 	}
-	return s.get(ctx, id)
+	return s.getFacility(ctx, id)
 }
 
 // reloadAfterChange returns the facility's new state, and calls OnDirty if it has turned dirty.
 func (s *Service) reloadAfterChange(ctx context.Context, previous api.Facility) (api.Facility, error) {
-	current, err := s.get(ctx, previous.ID)
+	current, err := s.getFacility(ctx, previous.ID)
 	if err != nil {
 		return current, err
 	}
@@ -104,7 +104,7 @@ func measureDistance(origin *geo.Point, lat, lon float64) *float64 {
 	if origin == nil {
 		return nil
 	}
-	return new(geo.DistanceMeters(*origin, geo.Point{Lat: lat, Lon: lon}))
+	return new(geo.ComputeDistanceMeters(*origin, geo.Point{Lat: lat, Lon: lon}))
 }
 
 // translateNoRows uses a code of its own, since clients hold ids of facilities that may since have

@@ -36,8 +36,8 @@ func (c city) getDetail() api.FacilityDetail {
 	return apitest.Decode[api.FacilityDetail](c.citizen.Get(c.path))
 }
 
-// rate submits each number of stars as a new user, one second apart.
-func (c city) rate(starCounts ...int) {
+// submitRatings submits each number of stars as a new user, one second apart.
+func (c city) submitRatings(starCounts ...int) {
 	for _, starCount := range starCounts {
 		c.Clock.Advance(time.Second)
 		c.CreateUser(api.RoleCitizen).Post(c.path+"/ratings", api.RatingInput{Stars: starCount}).RequireSuccess()
@@ -102,7 +102,7 @@ func TestDeleteUnratedFacilityRemovesItsRow(t *testing.T) {
 func TestDeleteRatedFacilityArchivesIt(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(4)
+	city.submitRatings(4)
 
 	city.admin.Delete(city.path).RequireSuccess()
 
@@ -113,7 +113,7 @@ func TestDeleteRatedFacilityArchivesIt(t *testing.T) {
 func TestFacilityTableFilters(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(1)
+	city.submitRatings(1)
 	eventZone := city.CreateSquareZone("Fairground", apitest.OffsetPoint(apitest.CityCenter, 2000, 0), 100)
 	city.CreateFacility("Gate 1", apitest.OffsetPoint(apitest.CityCenter, 2000, 0))
 	for _, testCase := range []struct {

@@ -18,7 +18,7 @@ func (c city) getPublicURL() string {
 func TestQRCodeURLOpensPublicPageWithStatusAndAppLink(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(3)
+	city.submitRatings(3)
 
 	response := city.NewAnonymousClient().Get(city.getPublicURL())
 

@@ -24,7 +24,7 @@ func (s *Service) Rate(
 ) (rating api.Rating, err error) {
 	err = s.DB.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		// The facility's lock also makes the limit hold for concurrent requests of one user.
-		previous, err := s.lockAndGet(ctx, tx, facilityID)
+		previous, err := s.lockFacility(ctx, tx, facilityID)
 		if err != nil {
 			return err
 		}

@@ -31,7 +31,7 @@ func TestStatusFollowsAverageOfLastTenRatings(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			city.Clock.Advance(49 * time.Hour)
 
-			city.rate(testCase.starCounts...)
+			city.submitRatings(testCase.starCounts...)
 
 			assert.Equal(t, testCase.expected, city.getDetail().CleanlinessStatus)
 		})
@@ -41,7 +41,7 @@ func TestStatusFollowsAverageOfLastTenRatings(t *testing.T) {
 func TestStatusBecomesUnknownAfter48Hours(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(5)
+	city.submitRatings(5)
 	city.Clock.Advance(48*time.Hour - time.Second)
 	require.Equal(t, api.CleanlinessStatusClean, city.getDetail().CleanlinessStatus)
 
@@ -53,9 +53,9 @@ func TestStatusBecomesUnknownAfter48Hours(t *testing.T) {
 func TestAverageCoversAllRatings(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(5)
+	city.submitRatings(5)
 	city.Clock.Advance(100 * time.Hour)
-	city.rate(2)
+	city.submitRatings(2)
 
 	actual := city.getDetail()
 
@@ -66,7 +66,7 @@ func TestAverageCoversAllRatings(t *testing.T) {
 func TestManualStatusOutlastsOlderRatings(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(1)
+	city.submitRatings(1)
 
 	city.setStatus(api.CleanlinessStatusClean)
 	city.Clock.Advance(100 * time.Hour)
@@ -79,7 +79,7 @@ func TestNewerRatingEndsManualStatus(t *testing.T) {
 	city := newCity(t)
 	city.setStatus(api.CleanlinessStatusClean)
 
-	city.rate(3)
+	city.submitRatings(3)
 
 	assert.Equal(t, api.CleanlinessStatusNeedsAttention, city.getDetail().CleanlinessStatus)
 }
@@ -87,7 +87,7 @@ func TestNewerRatingEndsManualStatus(t *testing.T) {
 func TestClearingManualStatusRestoresRatedStatus(t *testing.T) {
 	t.Parallel()
 	city := newCity(t)
-	city.rate(3)
+	city.submitRatings(3)
 	city.setStatus(api.CleanlinessStatusClean)
 
 	city.setStatus(api.CleanlinessStatusUnknown)

@@ -33,7 +33,7 @@ func TestNearestFacilitiesMatchHaversineOrderWithAnyFilter(t *testing.T) {
 	city.insertRandomFacilities(300, 0.05)
 	allFacilities := apitest.ListAllItems[api.Facility](city.citizen, "/facilities?limit=200")
 	measure := func(facility api.Facility) float64 {
-		return geo.DistanceMeters(apitest.CityCenter, geo.Point{Lat: facility.Lat, Lon: facility.Lon})
+		return geo.ComputeDistanceMeters(apitest.CityCenter, geo.Point{Lat: facility.Lat, Lon: facility.Lon})
 	}
 	slices.SortFunc(allFacilities, func(a, b api.Facility) int { return cmp.Compare(measure(a), measure(b)) })
 	for query, isMatch := range map[string]func(api.Facility) bool{
@@ -63,7 +63,7 @@ func TestNearestFacilitiesHaveNoRadiusLimit(t *testing.T) {
 	actual := apitest.Decode[api.FacilityPage](newCity(t).citizen.Get("/facilities?lat=28.6&lon=77.2")).Items
 
 	require.Len(t, actual, 1)
-	assert.InDelta(t, geo.DistanceMeters(delhi, apitest.CityCenter), *actual[0].DistanceMeters, 0.1)
+	assert.InDelta(t, geo.ComputeDistanceMeters(delhi, apitest.CityCenter), *actual[0].DistanceMeters, 0.1)
 }
 
 func TestPagingReturnsEachCoincidentFacilityOnce(t *testing.T) {

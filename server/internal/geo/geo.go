@@ -11,8 +11,8 @@ type Point struct {
 	Lon float64
 }
 
-// DistanceMeters returns the haversine distance between two points.
-func DistanceMeters(from, to Point) float64 {
+// ComputeDistanceMeters returns the haversine distance between two points.
+func ComputeDistanceMeters(from, to Point) float64 {
 	latitudeSine := math.Sin(toRadians(to.Lat-from.Lat) / 2)
 	longitudeSine := math.Sin(toRadians(to.Lon-from.Lon) / 2)
 	haversine := latitudeSine*latitudeSine +

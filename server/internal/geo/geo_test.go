@@ -20,6 +20,6 @@ func TestDistanceAgreesWithPostGIS(t *testing.T) {
 			`SELECT ST_Distance(ST_Point($1, $2, 4326)::geography, ST_Point($3, $4, 4326)::geography, false)`,
 			from.Lon, from.Lat, to.Lon, to.Lat).Scan(&expected))
 
-		assert.InDelta(t, expected, geo.DistanceMeters(from, to), 0.1)
+		assert.InDelta(t, expected, geo.ComputeDistanceMeters(from, to), 0.1)
 	}
 }

@@ -44,25 +44,25 @@ func (s *Service) List(ctx context.Context) ([]api.HelpCenter, error) {
 	return database.CollectRows(ctx, s.DB, pgx.RowToStructByName[api.HelpCenter], selectActiveCenters+` ORDER BY lower(name), id`)
 }
 
-func (s *Service) get(ctx context.Context, id uuid.UUID) (api.HelpCenter, error) {
+func (s *Service) getCenter(ctx context.Context, id uuid.UUID) (api.HelpCenter, error) {
 	center, err := database.CollectOneRow(ctx, s.DB, pgx.RowToStructByName[api.HelpCenter], selectActiveCenters+` AND id = $1`, id)
 	return center, reference.TranslateNoRows(err, "help center", id)
 }
 
 // Create stores a help center. It may lie outside every zone.
 func (s *Service) Create(ctx context.Context, input api.HelpCenterInput) (api.HelpCenter, error) {
-	return s.save(ctx, database.NewID(), input, `
+	return s.saveCenter(ctx, database.NewID(), input, `
 		INSERT INTO help_centers (id, name, lat, lon, phone, sms_number, source_id) VALUES ($1, $2, $3, $4, $5, $6, $7)`)
 }
 
 // Update replaces every field of a help center.
 func (s *Service) Update(ctx context.Context, id uuid.UUID, input api.HelpCenterInput) (api.HelpCenter, error) {
-	return s.save(ctx, id, input, `
+	return s.saveCenter(ctx, id, input, `
 		UPDATE help_centers SET name = $2, lat = $3, lon = $4, phone = $5, sms_number = $6, source_id = $7
 		WHERE id = $1 AND archived_at IS NULL`)
 }
 
-func (s *Service) save(ctx context.Context, id uuid.UUID, input api.HelpCenterInput, statement string) (api.HelpCenter, error) {
+func (s *Service) saveCenter(ctx context.Context, id uuid.UUID, input api.HelpCenterInput, statement string) (api.HelpCenter, error) {
 	name, err := reference.RequireText("name", input.Name)
 	if err != nil {
 		return api.HelpCenter{}, err
@@ -78,7 +78,7 @@ func (s *Service) save(ctx context.Context, id uuid.UUID, input api.HelpCenterIn
 	if err := reference.WriteRow(ctx, s.DB, statement, id, name, input.Lat, input.Lon, phone, smsNumber, input.SourceID); err != nil {
 		return api.HelpCenter{}, err
 	}
-	return s.get(ctx, id)
+	return s.getCenter(ctx, id)
 }
 
 // Delete removes a help center with no alert in delivery, or archives it if it has past alerts.
@@ -103,7 +103,7 @@ func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
 
 // SendTestSMS sends a test message to the help center, and reports whether the gateway accepted it.
 func (s *Service) SendTestSMS(ctx context.Context, id uuid.UUID) error {
-	center, err := s.get(ctx, id)
+	center, err := s.getCenter(ctx, id)
 	if err != nil {
 		return err
 	}

@@ -84,16 +84,16 @@ func (e *contractEnforcer) enforce(next http.Handler) http.Handler {
 		}
 		matched := e.operations[method+" "+chi.RouteContext(request.Context()).RoutePattern()]
 		matched.limits.enforce(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-			if err := e.serve(writer, request, matched, next); err != nil {
+			if err := e.serveOperation(writer, request, matched, next); err != nil {
 				problem.Write(writer, request, err)
 			}
 		})).ServeHTTP(writer, request)
 	})
 }
 
-func (e *contractEnforcer) serve(writer http.ResponseWriter, request *http.Request, matched operation, next http.Handler) error {
+func (e *contractEnforcer) serveOperation(writer http.ResponseWriter, request *http.Request, matched operation, next http.Handler) error {
 	if !matched.isPublic {
-		caller, err := e.authorize(request, matched)
+		caller, err := e.authorizeCaller(request, matched)
 		if err != nil {
 			return err
 		}
@@ -109,7 +109,7 @@ func (e *contractEnforcer) serve(writer http.ResponseWriter, request *http.Reque
 	return nil
 }
 
-func (e *contractEnforcer) authorize(request *http.Request, matched operation) (auth.Caller, error) {
+func (e *contractEnforcer) authorizeCaller(request *http.Request, matched operation) (auth.Caller, error) {
 	scheme, token, _ := strings.Cut(request.Header.Get("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		token = ""

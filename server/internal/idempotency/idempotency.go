@@ -49,7 +49,7 @@ type requestIdentity struct {
 func (s *Store) Serve(writer http.ResponseWriter, request *http.Request, handler http.Handler) error {
 	ctx := request.Context()
 	identity := requestIdentity{auth.GetCaller(ctx).ID, request.Header.Get(Header), request.Method + " " + request.URL.Path}
-	if isReplayed, err := s.replay(ctx, writer, identity); isReplayed || err != nil {
+	if isReplayed, err := s.replayResponse(ctx, writer, identity); isReplayed || err != nil {
 		return err
 	}
 
@@ -60,7 +60,7 @@ func (s *Store) Serve(writer http.ResponseWriter, request *http.Request, handler
 	}
 	if !isStored {
 		// A concurrent request with this key may have won, and be the reason for a refusal.
-		if isReplayed, err := s.replay(ctx, writer, identity); isReplayed || err != nil {
+		if isReplayed, err := s.replayResponse(ctx, writer, identity); isReplayed || err != nil {
 			return err
 		}
 	}
@@ -68,9 +68,9 @@ func (s *Store) Serve(writer http.ResponseWriter, request *http.Request, handler
 	return nil
 }
 
-// Jobs returns the job definitions of this package.
-func (s *Store) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring(JobExpire, "@every 1h", func(ctx context.Context) error {
+// ListJobs returns the job definitions of this package.
+func (s *Store) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring(JobExpire, "@every 1h", func(ctx context.Context) error {
 		_, err := s.DB.Exec(ctx, `DELETE FROM idempotent_responses WHERE created_at < $1`, s.Clock.Now().Add(-retention))
 		return err
 	})}
@@ -127,7 +127,7 @@ func (s *Store) runAndStore(
 	return true, transaction.Commit(ctx)
 }
 
-func (s *Store) replay(ctx context.Context, writer http.ResponseWriter, identity requestIdentity) (bool, error) {
+func (s *Store) replayResponse(ctx context.Context, writer http.ResponseWriter, identity requestIdentity) (bool, error) {
 	var target string
 	var status int
 	var body []byte

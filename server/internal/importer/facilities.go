@@ -53,7 +53,7 @@ func parseFacility(p rowParser) {
 		if value, ok := parseYesOrNo(cell); ok {
 			p.values[field] = value
 		} else if cell != "" {
-			p.warn(api.ImportIssueCodeValueIgnored, field, cell)
+			p.addWarning(api.ImportIssueCodeValueIgnored, field, cell)
 		}
 	}
 }
@@ -67,7 +67,7 @@ func (p rowParser) parseTypeOrDefault() {
 	}
 	p.values[api.ImportFieldType] = string(*p.settings.FacilityType)
 	if cell != "" {
-		p.warn(api.ImportIssueCodeDefaultTypeUsed, api.ImportFieldType, cell)
+		p.addWarning(api.ImportIssueCodeDefaultTypeUsed, api.ImportFieldType, cell)
 	}
 }
 
@@ -81,7 +81,7 @@ func resolveFacilities(ctx context.Context, run *importRun, records []*record) e
 		if current.getName() == "" {
 			typeName := facilityTypeNames[api.FacilityType(current.values[api.ImportFieldType])]
 			current.values[api.ImportFieldName] = fmt.Sprintf("%s (%s)", typeName, zoneNames[current.parentIDs[0]])
-			current.warn(api.ImportIssueCodeNameGenerated, api.ImportFieldName, current.getName())
+			current.addWarning(api.ImportIssueCodeNameGenerated, api.ImportFieldName, current.getName())
 		}
 	}
 	return matchPoints(ctx, run.querier, records,

@@ -42,7 +42,7 @@ func parseHelpCenter(p rowParser) {
 	if number, ok := newContactParser(contact.NormalizePhone)(cell); ok {
 		p.values[api.ImportFieldSmsNumber] = number
 	} else {
-		p.skip(api.ImportIssueCodeInvalidValue, api.ImportFieldSmsNumber, cell)
+		p.skipRecord(api.ImportIssueCodeInvalidValue, api.ImportFieldSmsNumber, cell)
 	}
 }
 

@@ -81,7 +81,7 @@ func (k kind) parseTable(table *datafile.Table, settings api.ImportSettings) []*
 		current := &record{rowNumber: row.Number, values: map[api.ImportField]string{}}
 		if len(row.Cells) > len(table.Columns) && table.IsDelimited {
 			// An unquoted delimiter has shifted the cells, so none can be trusted.
-			current.skip(api.ImportIssueCodeExtraCells, "", row.Cells[len(row.Cells)-1])
+			current.skipRecord(api.ImportIssueCodeExtraCells, "", row.Cells[len(row.Cells)-1])
 		} else {
 			parser := rowParser{record: current, row: row, table: table, settings: settings}
 			parser.requireCells(k.requiredFields...)

@@ -38,10 +38,10 @@ func (index nameIndex) hasName(name string) bool {
 func (index nameIndex) addParent(target *record, field api.ImportField, name string) {
 	switch ids := index[normalizeWords(name)]; len(ids) {
 	case 0:
-		target.skip(api.ImportIssueCodeUnknownReference, field, name)
+		target.skipRecord(api.ImportIssueCodeUnknownReference, field, name)
 	case 1:
 		target.parentIDs = append(target.parentIDs, ids[0])
 	default:
-		target.skip(api.ImportIssueCodeAmbiguousReference, field, name)
+		target.skipRecord(api.ImportIssueCodeAmbiguousReference, field, name)
 	}
 }

@@ -43,7 +43,7 @@ func locateRecords(ctx context.Context, querier database.Querier, records []*rec
 	})
 	for _, current := range records {
 		if current.parentIDs == nil {
-			current.skip(api.ImportIssueCodeOutsideCoverage, api.ImportFieldLocation, formatPoint(current.geometry.Bound().Min))
+			current.skipRecord(api.ImportIssueCodeOutsideCoverage, api.ImportFieldLocation, formatPoint(current.geometry.Bound().Min))
 		}
 	}
 	return zoneNames, err
@@ -57,14 +57,14 @@ func matchPoints(ctx context.Context, querier database.Querier, records []*recor
 		return fmt.Errorf("list stored points: %w", err)
 	}
 	for _, repetition := range listRepetitions(records, getPositionKey) {
-		repetition.warn(api.ImportIssueCodeLocationRepeated, api.ImportFieldLocation, "")
+		repetition.addWarning(api.ImportIssueCodeLocationRepeated, api.ImportFieldLocation, "")
 	}
 	matchRecords(records, storedRecords,
 		matchRule{getKey: func(r *record) string { return getPositionKey(r) + r.getName() }},
 		matchRule{getKey: getPositionKey},
 		matchRule{getKey: getNameKey, confirm: func(fromFile, stored *record) bool {
 			return fromFile.values[api.ImportFieldType] == stored.values[api.ImportFieldType] &&
-				geo.DistanceMeters(fromFile.getPoint(), stored.getPoint()) <= maxCorrectionMeters
+				geo.ComputeDistanceMeters(fromFile.getPoint(), stored.getPoint()) <= maxCorrectionMeters
 		}},
 	)
 	return nil

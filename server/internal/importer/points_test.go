@@ -23,7 +23,7 @@ func TestFacilityFileFormsStoreTheSameRow(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
 
-			f.commit(api.ImportKindFacilities, "a.csv", content)
+			f.commitFile(api.ImportKindFacilities, "a.csv", content)
 
 			require.Equal(t, []string{"Gate 1|urinal|12.5|77.25|24 h|{wheelchair}"}, f.listRows(facilitySummary, "facilities"))
 		})
@@ -65,27 +65,27 @@ func TestPreviewStoresNothing(t *testing.T) {
 func TestRowsAtOnePointEachUpdateTheirOwnRecord(t *testing.T) {
 	f := newFixture(t)
 	content := "name,lat,lon\nGate,12.5,77.5\nGate,12.5,77.5"
-	f.commit(api.ImportKindFacilities, "a.csv", content)
+	f.commitFile(api.ImportKindFacilities, "a.csv", content)
 
-	actual := f.commit(api.ImportKindFacilities, "a.csv", content)
+	actual := f.commitFile(api.ImportKindFacilities, "a.csv", content)
 
 	require.Equal(t, api.ImportCounts{UpdatedCount: 2}, actual)
 }
 
 func TestCorrectedPositionUpdatesTheRecordOfThatName(t *testing.T) {
 	f := newFixture(t)
-	f.commit(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.5,77.5")
+	f.commitFile(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.5,77.5")
 
-	f.commit(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.501,77.5")
+	f.commitFile(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.501,77.5")
 
 	require.Equal(t, []string{"12.501"}, f.listRows("lat::text", "areas"))
 }
 
 func TestImportKeepsStoredValuesThatTheFileLacks(t *testing.T) {
 	f := newFixture(t)
-	f.commit(api.ImportKindFacilities, "a.csv", "name,lat,lon,hours,ramp\nGate,12.5,77.5,24 h,yes")
+	f.commitFile(api.ImportKindFacilities, "a.csv", "name,lat,lon,hours,ramp\nGate,12.5,77.5,24 h,yes")
 
-	f.commit(api.ImportKindFacilities, "a.csv", "lat,lon,wheelchair\n12.5,77.5,yes")
+	f.commitFile(api.ImportKindFacilities, "a.csv", "lat,lon,wheelchair\n12.5,77.5,yes")
 
 	require.Equal(t, []string{"Gate|toilet|12.5|77.5|24 h|{wheelchair,ramp}"}, f.listRows(facilitySummary, "facilities"))
 }
@@ -116,14 +116,14 @@ func TestConcurrentCommitsStoreEachRowOnce(t *testing.T) {
 func TestHelpCenterWithoutSMSNumberUsesItsPhone(t *testing.T) {
 	f := newFixture(t)
 
-	f.commit(api.ImportKindHelpCenters, "a.csv", "Name,Lat,Long,Mobile No\nNorth,20.5,77.5,098765 43210")
+	f.commitFile(api.ImportKindHelpCenters, "a.csv", "Name,Lat,Long,Mobile No\nNorth,20.5,77.5,098765 43210")
 
 	require.Equal(t, []string{"+919876543210"}, f.listRows("sms_number", "help_centers"))
 }
 
 func TestMissingSettingIsAFieldError(t *testing.T) {
 	f := newFixture(t)
-	file := apitest.Decode[api.ImportFile](f.upload(api.ImportKindFacilities, "a.csv", "name,lat\nGate,12.5"))
+	file := apitest.Decode[api.ImportFile](f.uploadFile(api.ImportKindFacilities, "a.csv", "name,lat\nGate,12.5"))
 
 	response := f.admin.Post(fmt.Sprintf("/imports/%s/preview", file.ID), api.ImportSettings{Mapping: file.SuggestedMapping})
 

@@ -46,13 +46,13 @@ func (r *record) addIssue(code api.ImportIssueCode, field api.ImportField, value
 	r.issues = append(r.issues, issue)
 }
 
-// skip excludes the record from the import.
-func (r *record) skip(code api.ImportIssueCode, field api.ImportField, value string) {
+// skipRecord excludes the record from the import.
+func (r *record) skipRecord(code api.ImportIssueCode, field api.ImportField, value string) {
 	r.addIssue(code, field, value, true)
 }
 
-// warn reports something about a record that is still imported.
-func (r *record) warn(code api.ImportIssueCode, field api.ImportField, value string) {
+// addWarning reports something about a record that is still imported.
+func (r *record) addWarning(code api.ImportIssueCode, field api.ImportField, value string) {
 	r.addIssue(code, field, value, false)
 }
 
@@ -101,7 +101,7 @@ func (p rowParser) getCell(field api.ImportField) string {
 func (p rowParser) requireCells(fields ...api.ImportField) {
 	for _, field := range fields {
 		if p.getCell(field) == "" {
-			p.skip(api.ImportIssueCodeMissingValue, field, "")
+			p.skipRecord(api.ImportIssueCodeMissingValue, field, "")
 		}
 	}
 }
@@ -115,13 +115,13 @@ func (p rowParser) parseValue(field api.ImportField, parse valueParser) {
 	if value, ok := parse(cell); ok {
 		p.values[field] = value
 	} else {
-		p.skip(api.ImportIssueCodeInvalidValue, field, cell)
+		p.skipRecord(api.ImportIssueCodeInvalidValue, field, cell)
 	}
 }
 
 func (p rowParser) parseText(field api.ImportField, maxLength uint64) {
 	if cell := p.getCell(field); uint64(len([]rune(cell))) > maxLength {
-		p.skip(api.ImportIssueCodeTooLong, field, cell)
+		p.skipRecord(api.ImportIssueCodeTooLong, field, cell)
 	} else if cell != "" {
 		p.values[field] = cell
 	}
@@ -134,7 +134,7 @@ func (p rowParser) parsePoint() {
 		code, text = checkDegrees(point), formatPoint(point)
 	}
 	if code != "" {
-		p.skip(code, api.ImportFieldLocation, text)
+		p.skipRecord(code, api.ImportFieldLocation, text)
 		return
 	}
 	p.geometry = point

@@ -38,7 +38,7 @@ func parseSlot(p rowParser) {
 	p.parseDate(api.ImportFieldValidFrom)
 	p.parseDate(api.ImportFieldValidTo)
 	if validTo := p.values[api.ImportFieldValidTo]; validTo != "" && validTo < p.values[api.ImportFieldValidFrom] {
-		p.skip(api.ImportIssueCodeInvalidValue, api.ImportFieldValidTo, p.getCell(api.ImportFieldValidTo))
+		p.skipRecord(api.ImportIssueCodeInvalidValue, api.ImportFieldValidTo, p.getCell(api.ImportFieldValidTo))
 	}
 }
 
@@ -69,7 +69,7 @@ func resolveSlots(ctx context.Context, run *importRun, records []*record) error 
 		areas.addParent(current, api.ImportFieldArea, name)
 	}
 	for _, repetition := range listRepetitions(listValidRecords(records), getSlotPeriodKey) {
-		repetition.skip(api.ImportIssueCodeDuplicateRow, "", "")
+		repetition.skipRecord(api.ImportIssueCodeDuplicateRow, "", "")
 	}
 	storedRecords, err := database.CollectRows(ctx, run.querier, scanStoredSlot, `
 		SELECT id, area_id, jsonb_build_object('weekday', weekday::text, 'waste_type', waste_type,

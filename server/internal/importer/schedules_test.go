@@ -13,23 +13,23 @@ const slotSummary = `concat_ws(' ', weekday, start_time, waste_type)`
 func newScheduleFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := newFixture(t)
-	f.commit(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.5,77.5\nStation,12.6,77.5\nStation,12.5,78.5")
+	f.commitFile(api.ImportKindAreas, "a.csv", "name,lat,lon\nMarket,12.5,77.5\nStation,12.6,77.5\nStation,12.5,78.5")
 	return f
 }
 
 func TestRowWithSeveralDaysBecomesASlotPerDay(t *testing.T) {
 	f := newScheduleFixture(t)
 
-	f.commit(api.ImportKindSchedules, "a.csv", "Area;Days;Time;Waste type\nmarket;Mon, Thu;7.30 am;Wet waste")
+	f.commitFile(api.ImportKindSchedules, "a.csv", "Area;Days;Time;Waste type\nmarket;Mon, Thu;7.30 am;Wet waste")
 
 	require.Equal(t, []string{"1 07:30:00 wet", "4 07:30:00 wet"}, f.listRows(slotSummary, "collection_slots"))
 }
 
 func TestChangedTimeUpdatesTheSlot(t *testing.T) {
 	f := newScheduleFixture(t)
-	f.commit(api.ImportKindSchedules, "a.csv", "area,day,time,waste\nMarket,Mon,7:00,dry")
+	f.commitFile(api.ImportKindSchedules, "a.csv", "area,day,time,waste\nMarket,Mon,7:00,dry")
 
-	f.commit(api.ImportKindSchedules, "a.csv", "area,day,time,waste\nMarket,Mon,9:00,dry")
+	f.commitFile(api.ImportKindSchedules, "a.csv", "area,day,time,waste\nMarket,Mon,9:00,dry")
 
 	require.Equal(t, []string{"1 09:00:00 dry"}, f.listRows(slotSummary, "collection_slots"))
 }

@@ -46,9 +46,9 @@ type importRun struct {
 	settings api.ImportSettings
 }
 
-// Jobs returns the job that deletes old uploads, which may hold staff contacts.
-func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring("import:expire", "@every 1h", func(ctx context.Context) error {
+// ListJobs returns the job that deletes old uploads, which may hold staff contacts.
+func (s *Service) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring("import:expire", "@every 1h", func(ctx context.Context) error {
 		_, err := s.DB.Exec(ctx, `DELETE FROM imports WHERE created_at < $1`, s.Clock.Now().Add(-uploadLifetime))
 		return err
 	})}
@@ -101,7 +101,7 @@ func (s *Service) Commit(ctx context.Context, id uuid.UUID, settings api.ImportS
 	}
 	err = s.DB.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		// Two commits at once would each find no stored rows, and both insert.
-		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('import'))`); err != nil {
+		if err := database.LockName(ctx, tx, "import"); err != nil {
 			return err
 		}
 		records, err := run.checkRows(ctx)

@@ -104,7 +104,7 @@ func (p rowParser) parseDate(field api.ImportField) {
 				continue
 			}
 			if slices.Contains(dayFirstLayouts, layout) && date.Day() <= 12 && date.Day() != int(date.Month()) {
-				p.warn(api.ImportIssueCodeAmbiguousDate, field, cell)
+				p.addWarning(api.ImportIssueCodeAmbiguousDate, field, cell)
 			}
 			return date.Format(time.DateOnly), date.Year() >= 2000
 		}

@@ -63,7 +63,7 @@ func resolveStaff(ctx context.Context, run *importRun, records []*record) error 
 	}
 	for _, field := range contactFields {
 		for _, repetition := range listRepetitions(listValidRecords(records), func(r *record) string { return r.values[field] }) {
-			repetition.skip(api.ImportIssueCodeDuplicateRow, field, repetition.values[field])
+			repetition.skipRecord(api.ImportIssueCodeDuplicateRow, field, repetition.values[field])
 		}
 	}
 	return nil
@@ -100,9 +100,9 @@ func pairWithAccount(current *record, accountsByContact map[string]storedAccount
 	account := cmp.Or(byPhone, byEmail)
 	switch {
 	case hasPhone && hasEmail && byPhone.ID != byEmail.ID:
-		current.skip(api.ImportIssueCodeConflictingAccounts, "", "")
+		current.skipRecord(api.ImportIssueCodeConflictingAccounts, "", "")
 	case (hasPhone || hasEmail) && (account.Role == api.RoleAdmin || !account.IsActive):
-		current.skip(api.ImportIssueCodeProtectedAccount, "", account.Contact)
+		current.skipRecord(api.ImportIssueCodeProtectedAccount, "", account.Contact)
 	}
 	current.storedID = account.ID
 	defaultRole := api.RoleWorker

@@ -16,7 +16,7 @@ const (
 func TestStaffRowRegistersAnAccountInEachZone(t *testing.T) {
 	f := newFixture(t)
 
-	f.commit(api.ImportKindStaff, "a.csv",
+	f.commitFile(api.ImportKindStaff, "a.csv",
 		"Name,Mobile,E-mail,Designation,Wards\nMeera,9876543210.0,M@Example.org,Health Inspector,\"ward a, Ward B\"")
 
 	require.Equal(t, []string{
@@ -28,7 +28,7 @@ func TestStaffRowPromotesAnExistingCitizen(t *testing.T) {
 	f := newFixture(t)
 	citizen := f.CreateUser(api.RoleCitizen)
 
-	f.commit(api.ImportKindStaff, "a.csv", "name,email,zone\nRavi,"+citizen.Email+",Ward A")
+	f.commitFile(api.ImportKindStaff, "a.csv", "name,email,zone\nRavi,"+citizen.Email+",Ward A")
 
 	require.Equal(t, []string{"Ravi worker " + citizen.Email + " Ward A"}, f.listRows(staffSummary, staffTables))
 }

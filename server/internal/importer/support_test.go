@@ -27,23 +27,23 @@ func newFixture(t *testing.T) *fixture {
 	f := &fixture{Server: server, admin: server.CreateUser(api.RoleAdmin)}
 	citation := map[string]any{"title": "Survey", "issuer": "City", "publishedOn": "2026-01-01"}
 	f.sourceID = apitest.Decode[api.Citation](f.admin.Post("/citations", citation)).ID
-	f.commit(api.ImportKindZones, "zones.geojson", zonesFile)
+	f.commitFile(api.ImportKindZones, "zones.geojson", zonesFile)
 	return f
 }
 
-func (f *fixture) upload(kind api.ImportKind, fileName, content string) *apitest.Response {
+func (f *fixture) uploadFile(kind api.ImportKind, fileName, content string) *apitest.Response {
 	query := url.Values{"kind": {string(kind)}, "fileName": {fileName}}
 	return f.admin.Post("/imports?"+query.Encode(), apitest.RawBody{ContentType: "application/octet-stream", Content: []byte(content)})
 }
 
 // runStep uploads a file and accepts the suggested mapping, with toilet as the default type.
 func (f *fixture) runStep(step string, kind api.ImportKind, fileName, content string) *apitest.Response {
-	file := apitest.Decode[api.ImportFile](f.upload(kind, fileName, content))
+	file := apitest.Decode[api.ImportFile](f.uploadFile(kind, fileName, content))
 	return f.admin.Post(fmt.Sprintf("/imports/%s/%s", file.ID, step),
 		api.ImportSettings{Mapping: file.SuggestedMapping, SourceID: &f.sourceID, FacilityType: new(api.FacilityTypeToilet)})
 }
 
-func (f *fixture) commit(kind api.ImportKind, fileName, content string) api.ImportCounts {
+func (f *fixture) commitFile(kind api.ImportKind, fileName, content string) api.ImportCounts {
 	return apitest.Decode[api.ImportCounts](f.runStep("commit", kind, fileName, content))
 }
 

@@ -28,18 +28,18 @@ func parseZone(p rowParser) {
 	p.parseValue(api.ImportFieldSLAHours, parseSLAHours)
 	if p.getCell(api.ImportFieldName) == "" {
 		p.values[api.ImportFieldName] = "Zone " + cmp.Or(p.getCell(api.ImportFieldNumber), strconv.Itoa(p.rowNumber))
-		p.warn(api.ImportIssueCodeNameGenerated, api.ImportFieldName, p.getName())
+		p.addWarning(api.ImportIssueCodeNameGenerated, api.ImportFieldName, p.getName())
 	}
 	_, polygons := collectParts(p.row.Geometry)
 	if len(polygons) == 0 {
-		p.skip(api.ImportIssueCodeNotAPolygon, "", "")
+		p.skipRecord(api.ImportIssueCodeNotAPolygon, "", "")
 		return
 	}
 	for _, polygon := range polygons {
 		for _, ring := range polygon {
 			for _, point := range ring {
 				if code := checkDegrees(point); code != "" {
-					p.skip(code, api.ImportFieldLocation, formatPoint(point))
+					p.skipRecord(code, api.ImportFieldLocation, formatPoint(point))
 					return
 				}
 			}
@@ -101,10 +101,10 @@ func repairPolygons(ctx context.Context, querier database.Querier, records []*re
 		current := records[position-1]
 		repaired, err := wkb.Unmarshal(repairedWKB)
 		if _, polygons := collectParts(repaired); len(polygons) == 0 {
-			current.skip(api.ImportIssueCodeNotAPolygon, "", "")
+			current.skipRecord(api.ImportIssueCodeNotAPolygon, "", "")
 		} else {
 			current.geometry = polygons
-			current.warn(api.ImportIssueCodePolygonRepaired, "", "")
+			current.addWarning(api.ImportIssueCodePolygonRepaired, "", "")
 		}
 		return err
 	})
@@ -118,7 +118,7 @@ func numberRepeatedNames(records []*record) {
 		key := getNameKey(current)
 		occurrenceCounts[key]++
 		current.values[api.ImportFieldName] += fmt.Sprintf(" (%d)", occurrenceCounts[key]+1)
-		current.warn(api.ImportIssueCodeNameRepeated, api.ImportFieldName, current.getName())
+		current.addWarning(api.ImportIssueCodeNameRepeated, api.ImportFieldName, current.getName())
 	}
 }
 

@@ -19,7 +19,7 @@ func buildZoneFeature(name, ring string) string {
 func TestImportingZonesAgainUpdatesThem(t *testing.T) {
 	f := newFixture(t)
 
-	actual := f.commit(api.ImportKindZones, "zones.geojson", zonesFile)
+	actual := f.commitFile(api.ImportKindZones, "zones.geojson", zonesFile)
 
 	require.Equal(t, api.ImportCounts{UpdatedCount: 2}, actual)
 }
@@ -27,7 +27,7 @@ func TestImportingZonesAgainUpdatesThem(t *testing.T) {
 func TestRenamedZoneKeepsItsRow(t *testing.T) {
 	f := newFixture(t)
 
-	f.commit(api.ImportKindZones, "zones.geojson", strings.Replace(zonesFile, "Ward A", "Ward C", 1))
+	f.commitFile(api.ImportKindZones, "zones.geojson", strings.Replace(zonesFile, "Ward A", "Ward C", 1))
 
 	require.Equal(t, []string{"Ward B", "Ward C"}, f.listRows("name", "zones"))
 }
@@ -35,7 +35,7 @@ func TestRenamedZoneKeepsItsRow(t *testing.T) {
 func TestZoneOfTheSameNameElsewhereIsNew(t *testing.T) {
 	f := newFixture(t)
 
-	actual := f.commit(api.ImportKindZones, "a.geojson", buildZoneFeature("Ward A", `[[80,20],[81,20],[81,21]]`))
+	actual := f.commitFile(api.ImportKindZones, "a.geojson", buildZoneFeature("Ward A", `[[80,20],[81,20],[81,21]]`))
 
 	require.Equal(t, api.ImportCounts{CreatedCount: 1}, actual)
 }
@@ -59,7 +59,7 @@ func TestPreviewNamesEachZoneProblem(t *testing.T) {
 func TestSelfIntersectingPolygonIsStoredValid(t *testing.T) {
 	f := newFixture(t)
 
-	f.commit(api.ImportKindZones, "a.geojson", buildZoneFeature("Bow tie", `[[80,20],[81,21],[81,20],[80,21],[80,20]]`))
+	f.commitFile(api.ImportKindZones, "a.geojson", buildZoneFeature("Bow tie", `[[80,20],[81,21],[81,20],[80,21],[80,20]]`))
 
 	require.True(t, apitest.QueryValue[bool](f.Server, `SELECT ST_IsValid(polygon) FROM zones WHERE name = 'Bow tie'`))
 }
@@ -68,14 +68,14 @@ func TestProjectedCoordinatesAreRefusedAsNotDegrees(t *testing.T) {
 	f := newFixture(t)
 	content := buildZoneFeature("A", `[[8940000,3060000],[8941000,3060000],[8941000,3061000]]`)
 
-	f.upload(api.ImportKindZones, "a.geojson", content).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeFileNotDegrees)
+	f.uploadFile(api.ImportKindZones, "a.geojson", content).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeFileNotDegrees)
 }
 
 func TestImportedEventZoneTakesOverItsFacilities(t *testing.T) {
 	f := newFixture(t)
-	f.commit(api.ImportKindFacilities, "a.csv", "name,lat,lon\nGate,12.5,77.5")
+	f.commitFile(api.ImportKindFacilities, "a.csv", "name,lat,lon\nGate,12.5,77.5")
 
-	f.commit(api.ImportKindZones, "a.geojson", buildZoneFeature("Fair", `[[77.4,12.4],[77.6,12.4],[77.6,12.6],[77.4,12.6]]`))
+	f.commitFile(api.ImportKindZones, "a.geojson", buildZoneFeature("Fair", `[[77.4,12.4],[77.6,12.4],[77.6,12.6],[77.4,12.6]]`))
 
 	require.Equal(t, []string{"Fair"}, f.listRows("zones.name", "facilities JOIN zones ON zones.id = zone_id"))
 }
@@ -85,7 +85,7 @@ func TestNewZoneTakesItsSLAFromTheFileOrTheDefault(t *testing.T) {
 	content := strings.Replace(buildZoneFeature("Fair", `[[80,20],[81,20],[81,21]]`), `"name"`, `"sla":6,"name"`, 1) +
 		buildZoneFeature("Outskirts", `[[82,20],[83,20],[83,21]]`)
 
-	f.commit(api.ImportKindZones, "a.geojson", content)
+	f.commitFile(api.ImportKindZones, "a.geojson", content)
 
 	require.Equal(t, []int{6, 48}, apitest.QueryValue[[]int](f.Server,
 		`SELECT array_agg(sla_hours ORDER BY name) FROM zones WHERE name IN ('Fair', 'Outskirts')`))

@@ -40,8 +40,8 @@ type Queue interface {
 	Run(ctx context.Context, definitions []Definition) error
 }
 
-// Recurring returns the definition of a job that runs on a schedule.
-func Recurring(jobType, schedule string, handle func(ctx context.Context) error) Definition {
+// DefineRecurring returns the definition of a job that runs on a schedule.
+func DefineRecurring(jobType, schedule string, handle func(ctx context.Context) error) Definition {
 	return Definition{
 		Type:     jobType,
 		Schedule: schedule,

@@ -109,7 +109,7 @@ func TestRecurringJobRunsOncePerPeriodAcrossServers(t *testing.T) {
 	runTimes := make(chan time.Time, 100)
 	startSecond := time.Now().Unix()
 	for range serverCount {
-		startQueue(t, redis, "saaf", jobs.Recurring("tick", "@every 1s", func(context.Context) error {
+		startQueue(t, redis, "saaf", jobs.DefineRecurring("tick", "@every 1s", func(context.Context) error {
 			runTimes <- time.Now()
 			return nil
 		}))

@@ -14,9 +14,9 @@ import (
 	"saaf.app/server/internal/task"
 )
 
-// assign replaces the report's task with a new one. Assigning a report to the worker who already
+// assignNewTask replaces the report's task with a new one. Assigning a report to the worker who already
 // holds it changes nothing, so that their work is not lost.
-func (s *Service) assign(ctx context.Context, tx pgx.Tx, record *report.Record, workerID, byUserID *uuid.UUID) error {
+func (s *Service) assignNewTask(ctx context.Context, tx pgx.Tx, record *report.Record, workerID, byUserID *uuid.UUID) error {
 	current, err := findActiveTask(ctx, tx, record)
 	if err != nil {
 		return err
@@ -46,7 +46,7 @@ func (s *Service) assign(ctx context.Context, tx pgx.Tx, record *report.Record, 
 // An open task keeps its id, so that the offline updates of a worker who lost it can still count.
 func (s *Service) AssignAutomatically(ctx context.Context, tx pgx.Tx, record *report.Record, workerID uuid.UUID) (isAssigned bool, err error) {
 	if record.Status == api.ReportStatusSubmitted && record.MergedIntoID == nil {
-		return true, s.assign(ctx, tx, record, &workerID, nil)
+		return true, s.assignNewTask(ctx, tx, record, &workerID, nil)
 	}
 	current, err := findActiveTask(ctx, tx, record)
 	if err != nil || current == nil || current.Status != api.TaskStatusOpen {
@@ -66,7 +66,7 @@ func (s *Service) recordAssignment(ctx context.Context, tx pgx.Tx, record *repor
 		event.Action = api.ReportActionAssign
 	}
 	record.TaskID = &assigned.ID
-	if err := s.apply(ctx, tx, record, event); err != nil {
+	if err := s.applyAction(ctx, tx, record, event); err != nil {
 		return err
 	}
 	return s.notifyWorker(ctx, assigned.WorkerID, api.NotificationKindTaskAssigned, record)
@@ -132,7 +132,7 @@ func (s *Service) ReleaseTask(ctx context.Context, id uuid.UUID, shouldRelease f
 		if err := task.Save(ctx, tx, released); err != nil {
 			return err
 		}
-		if err := s.apply(ctx, tx, record, report.Event{Action: api.ReportActionRelease, WorkerID: workerID, At: now}); err != nil {
+		if err := s.applyAction(ctx, tx, record, report.Event{Action: api.ReportActionRelease, WorkerID: workerID, At: now}); err != nil {
 			return err
 		}
 		return s.notifyWorker(ctx, workerID, api.NotificationKindTaskReleased, record)

@@ -26,7 +26,7 @@ func (s *Service) WithdrawReport(ctx context.Context, authorID, id uuid.UUID) er
 		if primaryID != nil {
 			s.PublishChange(ctx, *primaryID, record.ZoneID)
 		}
-		return s.apply(ctx, tx, record, report.Event{Action: api.ReportActionWithdraw, ByUserID: &authorID, At: s.Clock.Now()})
+		return s.applyAction(ctx, tx, record, report.Event{Action: api.ReportActionWithdraw, ByUserID: &authorID, At: s.Clock.Now()})
 	})
 }
 
@@ -57,7 +57,7 @@ func (s *Service) answerResolution(ctx context.Context, id uuid.UUID, event repo
 				return err
 			}
 		}
-		return s.apply(ctx, tx, primary, event)
+		return s.applyAction(ctx, tx, primary, event)
 	})
 }
 

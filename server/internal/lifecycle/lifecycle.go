@@ -51,8 +51,8 @@ var dispatchActions = []api.ReportAction{
 	api.ReportActionReopen, api.ReportActionRelease, api.ReportActionComplete, api.ReportActionBlock, api.ReportActionReject,
 }
 
-// apply performs the event's action on a locked report.
-func (s *Service) apply(ctx context.Context, tx pgx.Tx, record *report.Record, event report.Event) error {
+// applyAction performs the event's action on a locked report.
+func (s *Service) applyAction(ctx context.Context, tx pgx.Tx, record *report.Record, event report.Event) error {
 	previousStatus := record.Status
 	nextStatus, err := transition.GetNextReportStatus(record.State(), event.Action, s.Clock.Now())
 	if err != nil {
@@ -67,7 +67,7 @@ func (s *Service) apply(ctx context.Context, tx pgx.Tx, record *report.Record, e
 	if nextStatus != previousStatus {
 		kind = statusNotifications[nextStatus]
 	}
-	return s.save(ctx, tx, record, previousStatus, event, kind)
+	return s.saveAndNotify(ctx, tx, record, previousStatus, event, kind)
 }
 
 // applyEffects sets the fields, other than the status, that an action changes.
@@ -92,8 +92,8 @@ func applyEffects(record *report.Record, event report.Event) {
 	}
 }
 
-// save stores the record and the event, and tells the subscribers. An empty kind sends live events only.
-func (s *Service) save(
+// saveAndNotify stores the record and the event, and tells the subscribers. An empty kind sends live events only.
+func (s *Service) saveAndNotify(
 	ctx context.Context, tx pgx.Tx, record *report.Record, previousStatus api.ReportStatus,
 	event report.Event, kind api.NotificationKind,
 ) error {

@@ -61,7 +61,7 @@ func (s *Service) SubmitSystemReport(ctx context.Context, tx pgx.Tx, submission 
 	if err != nil {
 		return uuid.Nil, err
 	}
-	return id, s.assign(ctx, tx, record, nil, byUserID)
+	return id, s.assignNewTask(ctx, tx, record, nil, byUserID)
 }
 
 func (s *Service) attachMedia(ctx context.Context, tx pgx.Tx, submission *report.Submission, input api.ReportInput) error {

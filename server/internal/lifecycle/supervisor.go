@@ -45,7 +45,7 @@ func (s *Service) AssignReport(ctx context.Context, caller auth.Caller, id uuid.
 				return err
 			}
 		}
-		return s.assign(ctx, tx, record, workerID, &caller.ID)
+		return s.assignNewTask(ctx, tx, record, workerID, &caller.ID)
 	})
 }
 
@@ -74,7 +74,7 @@ func (s *Service) RejectReport(ctx context.Context, caller auth.Caller, id uuid.
 	}
 	return s.changeAsSupervisor(ctx, caller, id, func(ctx context.Context, tx pgx.Tx, record *report.Record) error {
 		event := report.Event{Action: api.ReportActionReject, ByUserID: &caller.ID, At: s.Clock.Now(), Note: note}
-		if err := s.apply(ctx, tx, record, event); err != nil {
+		if err := s.applyAction(ctx, tx, record, event); err != nil {
 			return err
 		}
 		return s.cancelActiveTask(ctx, tx, record)
@@ -84,7 +84,7 @@ func (s *Service) RejectReport(ctx context.Context, caller auth.Caller, id uuid.
 // ClearReview removes a report from the Review queue.
 func (s *Service) ClearReview(ctx context.Context, caller auth.Caller, id uuid.UUID) error {
 	return s.changeAsSupervisor(ctx, caller, id, func(ctx context.Context, tx pgx.Tx, record *report.Record) error {
-		return s.apply(ctx, tx, record, report.Event{Action: api.ReportActionClearReview, ByUserID: &caller.ID, At: s.Clock.Now()})
+		return s.applyAction(ctx, tx, record, report.Event{Action: api.ReportActionClearReview, ByUserID: &caller.ID, At: s.Clock.Now()})
 	})
 }
 
@@ -97,7 +97,7 @@ func (s *Service) MovePin(ctx context.Context, caller auth.Caller, id uuid.UUID,
 	}
 	return location.ZoneID, s.changeAsSupervisor(ctx, caller, id, func(ctx context.Context, tx pgx.Tx, record *report.Record) error {
 		event := report.Event{Action: api.ReportActionMovePin, ByUserID: &caller.ID, At: s.Clock.Now(), Note: trimNote(input.Note)}
-		if err := s.apply(ctx, tx, record, event); err != nil {
+		if err := s.applyAction(ctx, tx, record, event); err != nil {
 			return err
 		}
 		if err := report.Move(ctx, tx, id, geo.Point{Lat: input.Lat, Lon: input.Lon}, location.ZoneID, location.Address); err != nil {
@@ -111,7 +111,7 @@ func (s *Service) MovePin(ctx context.Context, caller auth.Caller, id uuid.UUID,
 			return nil
 		}
 		record.ZoneID, record.AutoAssign = location.ZoneID, location.AutoAssign
-		return s.assign(ctx, tx, record, nil, &caller.ID)
+		return s.assignNewTask(ctx, tx, record, nil, &caller.ID)
 	})
 }
 
@@ -129,7 +129,7 @@ func (s *Service) MergeReport(ctx context.Context, tx pgx.Tx, byUserID uuid.UUID
 	previousStatus := duplicate.Status
 	duplicate.Progress = primary.Progress
 	event := report.Event{Action: api.ReportActionMerge, ByUserID: &byUserID, At: now}
-	if err := s.save(ctx, tx, duplicate, previousStatus, event, api.NotificationKindReportMerged); err != nil {
+	if err := s.saveAndNotify(ctx, tx, duplicate, previousStatus, event, api.NotificationKindReportMerged); err != nil {
 		return err
 	}
 	s.PublishChange(ctx, primary.ID, primary.ZoneID)

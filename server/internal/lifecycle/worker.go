@@ -48,7 +48,7 @@ func (s *Service) StartTask(ctx context.Context, caller auth.Caller, id uuid.UUI
 			current.BeforePhotoID, current.StartedAt = &photoID, &at
 			current.StartLat, current.StartLon = &input.Lat, &input.Lon
 			current.IsLocationMocked = input.IsMocked != nil && *input.IsMocked
-			return s.apply(ctx, tx, record, newWorkerEvent(api.ReportActionStart, current, at))
+			return s.applyAction(ctx, tx, record, newWorkerEvent(api.ReportActionStart, current, at))
 		})
 }
 
@@ -67,7 +67,7 @@ func (s *Service) CompleteTask(ctx context.Context, caller auth.Caller, id uuid.
 			current.IsLocationMocked = current.IsLocationMocked || (input.IsMocked != nil && *input.IsMocked)
 			record.ReviewReasons = listLocationReviewReasons(current)
 			jobs.EnqueueAfterCommit(ctx, s.Queue, jobs.Job{Type: JobTypeVerifyTask, ID: id})
-			return s.apply(ctx, tx, record, newWorkerEvent(api.ReportActionComplete, current, at))
+			return s.applyAction(ctx, tx, record, newWorkerEvent(api.ReportActionComplete, current, at))
 		})
 }
 
@@ -81,7 +81,7 @@ func (s *Service) BlockTask(ctx context.Context, caller auth.Caller, id uuid.UUI
 		func(ctx context.Context, tx pgx.Tx, record *report.Record, current *task.Record, at time.Time) error {
 			endTask(record, current, input.Lat, input.Lon, at)
 			current.BlockReason, current.Note = &input.Reason, note
-			return s.apply(ctx, tx, record, newWorkerEvent(api.ReportActionBlock, current, at))
+			return s.applyAction(ctx, tx, record, newWorkerEvent(api.ReportActionBlock, current, at))
 		})
 }
 
@@ -107,7 +107,7 @@ func listLocationReviewReasons(done *task.Record) []api.ReviewReason {
 
 // measureDistance rounds to whole meters, so that a refusal never shows a distance within the limit.
 func measureDistance(record *report.Record, lat, lon float64) int {
-	return int(math.Round(geo.DistanceMeters(record.Point, geo.Point{Lat: lat, Lon: lon})))
+	return int(math.Round(geo.ComputeDistanceMeters(record.Point, geo.Point{Lat: lat, Lon: lon})))
 }
 
 func newWorkerEvent(action api.ReportAction, current *task.Record, at time.Time) report.Event {

@@ -80,7 +80,7 @@ func (b *Broker) DisconnectUser(ctx context.Context, userID uuid.UUID) {
 // Send is the production push gateway: it tells the user's clients to read their feed.
 func (b *Broker) Send(ctx context.Context, userID uuid.UUID, notification api.Notification) error {
 	event := Event{Type: api.LiveEventTypeNotification, ID: notification.ID, UserIDs: []uuid.UUID{userID}}
-	return b.notify(ctx, []message{{Event: event}})
+	return b.notifyServers(ctx, []message{{Event: event}})
 }
 
 // Start begins to send and receive events. The returned function stops it and closes every client.
@@ -92,7 +92,7 @@ func (b *Broker) Start(ctx context.Context) (stop func(), err error) {
 	ctx, cancel := context.WithCancel(context.WithoutCancel(ctx))
 	var workers sync.WaitGroup
 	workers.Go(func() { b.sendPending(ctx) })
-	workers.Go(func() { b.listen(ctx, connection) })
+	workers.Go(func() { b.receiveMessages(ctx, connection) })
 	return func() {
 		cancel()
 		workers.Wait()
@@ -102,7 +102,7 @@ func (b *Broker) Start(ctx context.Context) (stop func(), err error) {
 
 // CountClients returns the number of authenticated connections to this server.
 func (b *Broker) CountClients() int {
-	return b.clients.count()
+	return b.clients.countClients()
 }
 
 func (b *Broker) enqueueAfterCommit(ctx context.Context, pending message) {
@@ -128,13 +128,13 @@ func (b *Broker) sendPending(ctx context.Context) {
 			if b.hasOverflowed.Swap(false) {
 				batch = append(batch, message{DisconnectAll: true})
 			}
-			retryUntilSuccess(ctx, "publish live events", func() error { return b.notify(ctx, batch) })
-			sleep(ctx, batchInterval)
+			retryUntilSuccess(ctx, "publish live events", func() error { return b.notifyServers(ctx, batch) })
+			sleepUnlessCancelled(ctx, batchInterval)
 		}
 	}
 }
 
-func (b *Broker) notify(ctx context.Context, messages []message) error {
+func (b *Broker) notifyServers(ctx context.Context, messages []message) error {
 	payloads, err := json.Marshal(messages)
 	if err != nil {
 		return fmt.Errorf("encode live events: %w", err)
@@ -156,7 +156,7 @@ func (b *Broker) openListener(ctx context.Context) (*pgx.Conn, error) {
 	return connection, nil
 }
 
-func (b *Broker) listen(ctx context.Context, connection *pgx.Conn) {
+func (b *Broker) receiveMessages(ctx context.Context, connection *pgx.Conn) {
 	for connection != nil {
 		b.receiveUntilError(ctx, connection)
 		retryUntilSuccess(ctx, "reconnect the live event listener", func() (err error) {
@@ -183,7 +183,7 @@ func (b *Broker) receiveUntilError(ctx context.Context, connection *pgx.Conn) {
 		case received.DisconnectUserID != uuid.Nil:
 			b.clients.disconnectUser(received.DisconnectUserID)
 		default:
-			b.clients.deliver(received.Event)
+			b.clients.deliverEvent(received.Event)
 		}
 	}
 }
@@ -192,11 +192,11 @@ func (b *Broker) receiveUntilError(ctx context.Context, connection *pgx.Conn) {
 func retryUntilSuccess(ctx context.Context, description string, attempt func() error) {
 	for err := attempt(); err != nil && ctx.Err() == nil; err = attempt() {
 		slog.WarnContext(ctx, "retrying", "operation", description, "error", err)
-		sleep(ctx, retryDelay)
+		sleepUnlessCancelled(ctx, retryDelay)
 	}
 }
 
-func sleep(ctx context.Context, duration time.Duration) {
+func sleepUnlessCancelled(ctx context.Context, duration time.Duration) {
 	select {
 	case <-ctx.Done():
 	case <-time.After(duration):

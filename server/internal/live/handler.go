@@ -68,7 +68,7 @@ func (h *Handler) serveConnection(ctx context.Context, connection *websocket.Con
 	ctx, disconnect := context.WithTimeout(ctx, session.ExpiresAt.Sub(h.Sessions.Clock.Now()))
 	defer disconnect()
 	connected := newClient(session.Caller, disconnect)
-	connected.send(&api.LiveEvent{Type: api.LiveEventTypeReady})
+	connected.sendEvent(&api.LiveEvent{Type: api.LiveEventTypeReady})
 	h.Broker.clients.add(connected)
 	defer h.Broker.clients.remove(connected)
 

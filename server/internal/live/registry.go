@@ -30,8 +30,8 @@ func newClient(caller auth.Caller, disconnect context.CancelFunc) *client {
 	return &client{caller: caller, events: make(chan *api.LiveEvent, bufferSize), disconnect: disconnect}
 }
 
-// send disconnects a client that reads too slowly, so that it delays no other client.
-func (c *client) send(event *api.LiveEvent) {
+// sendEvent disconnects a client that reads too slowly, so that it delays no other client.
+func (c *client) sendEvent(event *api.LiveEvent) {
 	select {
 	case c.events <- event:
 	default:
@@ -77,7 +77,7 @@ func (r *clientRegistry) remove(removed *client) {
 	}
 }
 
-func (r *clientRegistry) deliver(event Event) {
+func (r *clientRegistry) deliverEvent(event Event) {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
 	recipients := clientSet{}
@@ -98,7 +98,7 @@ func (r *clientRegistry) deliver(event Event) {
 		publicEvent.ZoneID = &event.ZoneID
 	}
 	for recipient := range recipients {
-		recipient.send(publicEvent)
+		recipient.sendEvent(publicEvent)
 	}
 }
 
@@ -120,7 +120,7 @@ func (r *clientRegistry) disconnectAll() {
 	}
 }
 
-func (r *clientRegistry) count() int {
+func (r *clientRegistry) countClients() int {
 	r.mutex.RLock()
 	defer r.mutex.RUnlock()
 	clientCount := 0

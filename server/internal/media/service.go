@@ -28,9 +28,9 @@ type Service struct {
 	Clock  clock.Clock
 }
 
-// Jobs returns the job that deletes expired files.
-func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring("media:delete_expired", "@every 10m", s.DeleteExpired)}
+// ListJobs returns the job that deletes expired files.
+func (s *Service) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring("media:delete_expired", "@every 10m", s.DeleteExpired)}
 }
 
 // File is a stored file that is ready to be served.

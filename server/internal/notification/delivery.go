@@ -59,17 +59,17 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, kind api.Notific
 	return nil
 }
 
-// Jobs returns the job definitions of this package.
-func (s *Service) Jobs() []jobs.Definition {
+// ListJobs returns the job definitions of this package.
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
-		{Type: JobDeliver, Handle: s.deliver},
-		jobs.Recurring(JobRecover, "@every 10s", s.recoverUndelivered),
-		jobs.Recurring(JobExpire, "10 3 * * *", s.deleteExpired),
+		{Type: JobDeliver, Handle: s.deliverNotification},
+		jobs.DefineRecurring(JobRecover, "@every 10s", s.recoverUndelivered),
+		jobs.DefineRecurring(JobExpire, "10 3 * * *", s.deleteExpired),
 	}
 }
 
-// deliver holds the row lock while it sends, so that a repeated job sends nothing.
-func (s *Service) deliver(ctx context.Context, id uuid.UUID) error {
+// deliverNotification holds the row lock while it sends, so that a repeated job sends nothing.
+func (s *Service) deliverNotification(ctx context.Context, id uuid.UUID) error {
 	return s.DB.InTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		var userID uuid.UUID
 		notification := api.Notification{ID: id}

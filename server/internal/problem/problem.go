@@ -57,7 +57,7 @@ func SetRetryAfter(header http.Header, document api.Problem) {
 
 // Describe returns the problem document of err. It logs a server failure, and hides its cause.
 func Describe(ctx context.Context, err error) api.Problem {
-	coded := classify(err)
+	coded := classifyError(err)
 	status, isKnown := statusByKind[coded.Kind]
 	if !isKnown {
 		status = http.StatusInternalServerError
@@ -75,7 +75,7 @@ func Describe(ctx context.Context, err error) api.Problem {
 	return document
 }
 
-func classify(err error) *apperror.Error {
+func classifyError(err error) *apperror.Error {
 	if coded, ok := errors.AsType[*apperror.Error](err); ok {
 		return coded
 	}

@@ -1,8 +1,6 @@
 package reference
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 
 	"saaf.app/server/internal/database"
@@ -27,11 +25,4 @@ func NewSortKey(id uuid.UUID, name string, distanceMeters *float64) SortKey {
 // BindPoint binds the coordinates of point, and returns the SQL of the point as a geography.
 func BindPoint(conditions *database.Conditions, point geo.Point) string {
 	return "ST_Point(" + conditions.Bind(point.Lon) + ", " + conditions.Bind(point.Lat) + ", 4326)::geography"
-}
-
-// CountRows returns the number of rows of tables, a FROM clause, that match conditions.
-func CountRows(ctx context.Context, querier database.Querier, tables string, conditions database.Conditions) (int, error) {
-	var rowCount int
-	err := querier.QueryRow(ctx, `SELECT count(*) FROM `+tables+` WHERE `+conditions.SQL(), conditions.Arguments...).Scan(&rowCount)
-	return rowCount, err
 }

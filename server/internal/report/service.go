@@ -33,7 +33,7 @@ func (s *Service) Get(ctx context.Context, caller auth.Caller, id uuid.UUID) (ap
 	if err != nil {
 		return api.Report{}, fmt.Errorf("select report %s: %w", id, err)
 	}
-	return s.present(row, caller), nil
+	return s.presentReport(row, caller), nil
 }
 
 // ListMine returns the reports that the caller wrote or follows, newest first, with their timelines.
@@ -73,7 +73,7 @@ func (s *Service) listByIDs(ctx context.Context, caller auth.Caller, ids []uuid.
 	views := make([]api.Report, 0, len(rows))
 	for _, row := range rows {
 		if row.isVisibleTo(caller) {
-			views = append(views, s.present(row, caller))
+			views = append(views, s.presentReport(row, caller))
 		}
 	}
 	return views, nil

@@ -55,7 +55,7 @@ func ParseInput(input api.ReportInput) (Submission, error) {
 	if input.FixLat == nil {
 		return submission, nil
 	}
-	distanceMeters := math.Round(geo.DistanceMeters(submission.Pin, geo.Point{Lat: *input.FixLat, Lon: *input.FixLon}))
+	distanceMeters := math.Round(geo.ComputeDistanceMeters(submission.Pin, geo.Point{Lat: *input.FixLat, Lon: *input.FixLon}))
 	if distanceMeters > maxPinDistanceMeters {
 		return Submission{}, apperror.New(apperror.KindInvalid, api.ErrorCodePinTooFar,
 			"the pin is %.0f m from the fix; the limit is %d m", distanceMeters, maxPinDistanceMeters).

@@ -76,8 +76,8 @@ func (row viewRow) isVisibleTo(caller auth.Caller) bool {
 	return row.IsWrittenBy(caller.ID) || row.IsFollowing || caller.CanSuperviseZone(row.ZoneID)
 }
 
-// present starts from what a follower may see, and adds what the caller's relations allow.
-func (s *Service) present(row viewRow, caller auth.Caller) api.Report {
+// presentReport starts from what a follower may see, and adds what the caller's relations allow.
+func (s *Service) presentReport(row viewRow, caller auth.Caller) api.Report {
 	view := s.presentToFollower(row)
 	isSupervisor := caller.CanSuperviseZone(row.ZoneID)
 	var actor transition.Actor

@@ -24,7 +24,7 @@ func (s *Service) ListChanges(ctx context.Context, params api.ListScheduleChange
 		return table, err
 	}
 	var conditions database.Conditions
-	if table.TotalCount, err = reference.CountRows(ctx, s.DB, "schedule_changes", conditions); err != nil {
+	if table.TotalCount, err = database.CountRows(ctx, s.DB, "schedule_changes", conditions); err != nil {
 		return table, err
 	}
 	if page.After != nil {

@@ -46,7 +46,7 @@ func (s *Service) ListSlots(ctx context.Context, params api.ListCollectionSlotsP
 	if params.ZoneID != nil {
 		conditions.Add("a.zone_id = %s", *params.ZoneID)
 	}
-	if table.TotalCount, err = reference.CountRows(ctx, s.DB, slotTables, conditions); err != nil {
+	if table.TotalCount, err = database.CountRows(ctx, s.DB, slotTables, conditions); err != nil {
 		return table, err
 	}
 

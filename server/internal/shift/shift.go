@@ -34,9 +34,9 @@ type Service struct {
 	Clock clock.Clock
 }
 
-// Jobs returns the job that closes forgotten shifts.
-func (s *Service) Jobs() []jobs.Definition {
-	return []jobs.Definition{jobs.Recurring("shift:close_expired", "@every 1m", s.CloseExpired)}
+// ListJobs returns the job that closes forgotten shifts.
+func (s *Service) ListJobs() []jobs.Definition {
+	return []jobs.Definition{jobs.DefineRecurring("shift:close_expired", "@every 1m", s.CloseExpired)}
 }
 
 // Start opens a shift at its capture time, but never inside the worker's previous shift.
@@ -82,7 +82,7 @@ func (s *Service) End(ctx context.Context, workerID uuid.UUID, input api.ShiftEv
 
 // List returns the worker's shifts that started in the last 30 days, today included, newest first.
 func (s *Service) List(ctx context.Context, workerID uuid.UUID) (api.ShiftList, error) {
-	firstDay := clock.StartOfDay(s.Clock.Now()).AddDate(0, 0, 1-historyDayCount)
+	firstDay := clock.GetStartOfDay(s.Clock.Now()).AddDate(0, 0, 1-historyDayCount)
 	shifts, err := database.CollectRows(ctx, s.DB, pgx.RowToStructByName[api.Shift],
 		`SELECT `+columns+` FROM shifts WHERE worker_id = $1 AND start_at >= $2 ORDER BY start_at DESC, id DESC`,
 		workerID, firstDay)

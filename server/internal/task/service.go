@@ -16,6 +16,7 @@ import (
 	"saaf.app/server/internal/geo"
 	"saaf.app/server/internal/lifecycle/transition"
 	"saaf.app/server/internal/media"
+	"saaf.app/server/internal/reference"
 )
 
 const maxOpenTaskCount = 200
@@ -62,14 +63,15 @@ func (s *Service) Get(ctx context.Context, caller auth.Caller, id uuid.UUID) (ap
 	if len(rows) == 0 {
 		return api.Task{}, apperror.NotFound("task", id)
 	}
-	return s.present(rows[0], caller), nil
+	return s.presentTask(rows[0], caller), nil
 }
 
 // List returns the caller's active tasks and then the open ones. Each group is nearest first, or
 // earliest due first without a position.
 func (s *Service) List(ctx context.Context, caller auth.Caller, params api.ListTasksParams) (api.TaskList, error) {
-	if (params.Lat == nil) != (params.Lon == nil) {
-		return api.TaskList{}, apperror.InvalidField("lat", api.FieldErrorCodeInvalid, "lat and lon go together")
+	origin, err := reference.ParseOptionalPoint(params.Lat, params.Lon)
+	if err != nil {
+		return api.TaskList{}, err
 	}
 	const order = ` ORDER BY ST_Point(r.lon, r.lat, 4326)::geography <-> ST_Point($3, $2, 4326)::geography, r.due_at, t.id`
 	ownRows, err := s.selectRows(ctx,
@@ -85,9 +87,9 @@ func (s *Service) List(ctx context.Context, caller auth.Caller, params api.ListT
 
 	list := api.TaskList{Items: []api.Task{}}
 	for _, row := range append(ownRows, openRows...) {
-		view := s.present(row, caller)
-		if params.Lat != nil {
-			view.DistanceMeters = new(int(math.Round(geo.DistanceMeters(row.Point, geo.Point{Lat: *params.Lat, Lon: *params.Lon}))))
+		view := s.presentTask(row, caller)
+		if origin != nil {
+			view.DistanceMeters = new(int(math.Round(geo.ComputeDistanceMeters(row.Point, *origin))))
 		}
 		list.Items = append(list.Items, view)
 	}
@@ -102,7 +104,7 @@ func (s *Service) selectRows(ctx context.Context, querySuffix string, arguments 
 	return rows, nil
 }
 
-func (s *Service) present(row viewRow, caller auth.Caller) api.Task {
+func (s *Service) presentTask(row viewRow, caller auth.Caller) api.Task {
 	view := api.Task{
 		ID:               row.ID,
 		ReportID:         row.ReportID,

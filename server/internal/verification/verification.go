@@ -20,7 +20,7 @@ import (
 
 const (
 	maxSimilarPhotoCount = 10
-	sweepBatchSize       = 500
+	pendingBatchSize     = 500
 )
 
 // Service compares the after-photo of each completed task with earlier evidence.
@@ -30,18 +30,18 @@ type Service struct {
 	Lifecycle *lifecycle.Service
 }
 
-// Jobs returns the job that a completion enqueues, and the sweep that recovers lost ones.
-func (s *Service) Jobs() []jobs.Definition {
+// ListJobs returns the job that a completion enqueues, and the recurring job that recovers lost ones.
+func (s *Service) ListJobs() []jobs.Definition {
 	return []jobs.Definition{
 		{Type: lifecycle.JobTypeVerifyTask, Handle: s.VerifyTask},
-		jobs.Recurring("verification:sweep", "@every 1m", s.VerifyPendingTasks),
+		jobs.DefineRecurring("verification:pending_tasks", "@every 1m", s.VerifyPendingTasks),
 	}
 }
 
 // VerifyPendingTasks verifies the oldest tasks that are still pending.
 func (s *Service) VerifyPendingTasks(ctx context.Context) error {
 	ids, err := database.CollectRows(ctx, s.DB, pgx.RowTo[uuid.UUID],
-		`SELECT id FROM tasks WHERE is_verification_pending ORDER BY ended_at LIMIT $1`, sweepBatchSize)
+		`SELECT id FROM tasks WHERE is_verification_pending ORDER BY ended_at LIMIT $1`, pendingBatchSize)
 	if err != nil {
 		return fmt.Errorf("select pending tasks: %w", err)
 	}

@@ -78,7 +78,7 @@ func TestHonestAfterPhotoFromTheSameAngleIsNotFlagged(t *testing.T) {
 	assert.Nil(t, report.ReviewReasons)
 }
 
-func TestSweepVerifiesATaskWhoseJobWasLost(t *testing.T) {
+func TestRecurringJobVerifiesATaskWhoseJobWasLost(t *testing.T) {
 	t.Parallel()
 	ward := apitest.NewWard(t)
 	report := ward.CreateAssignedReport()
@@ -88,7 +88,7 @@ func TestSweepVerifiesATaskWhoseJobWasLost(t *testing.T) {
 	ward.Worker.PostTaskAction(report.Task.ID, "complete", completion).RequireSuccess()
 	ward.Queue.Flush()
 
-	ward.RunRecurringJob("verification:sweep")
+	ward.RunRecurringJob("verification:pending_tasks")
 
 	assert.Equal(t, copiedPhoto, ward.Supervisor.GetReport(report.ID).ReviewReasons)
 }

@@ -16,7 +16,7 @@ func reverseGeocode(client *apitest.Client, point geo.Point) *apitest.Response {
 	return client.Get(fmt.Sprintf("/geocode/reverse?lat=%v&lon=%v", point.Lat, point.Lon))
 }
 
-func locate(server *apitest.Server, point geo.Point) api.GeocodedPoint {
+func locatePoint(server *apitest.Server, point geo.Point) api.GeocodedPoint {
 	return apitest.Decode[api.GeocodedPoint](reverseGeocode(server.CreateUser(api.RoleCitizen), point))
 }
 
@@ -36,7 +36,7 @@ func TestBorderPointIsInside(t *testing.T) {
 	server := apitest.NewServer(t)
 	zone := server.CreateZone()
 
-	assert.Equal(t, zone.ID, locate(server, apitest.OffsetPoint(apitest.CityCenter, 5000, 0)).ZoneID)
+	assert.Equal(t, zone.ID, locatePoint(server, apitest.OffsetPoint(apitest.CityCenter, 5000, 0)).ZoneID)
 }
 
 func TestSmallestOverlappingZoneWins(t *testing.T) {
@@ -46,7 +46,7 @@ func TestSmallestOverlappingZoneWins(t *testing.T) {
 	eventZone := server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
 	server.CreateSquareZone("District", apitest.CityCenter, 9000)
 
-	assert.Equal(t, eventZone.ID, locate(server, apitest.CityCenter).ZoneID)
+	assert.Equal(t, eventZone.ID, locatePoint(server, apitest.CityCenter).ZoneID)
 }
 
 func TestAddressNamesFacilityWithin150Meters(t *testing.T) {
@@ -56,8 +56,8 @@ func TestAddressNamesFacilityWithin150Meters(t *testing.T) {
 	server.CreateArea("Old Town", apitest.CityCenter)
 	server.CreateFacility("Market Toilet", apitest.CityCenter)
 
-	assert.Equal(t, "Near Market Toilet, Old Town", locate(server, apitest.OffsetPoint(apitest.CityCenter, 149, 0)).Address)
-	assert.Equal(t, "Old Town, Central Ward", locate(server, apitest.OffsetPoint(apitest.CityCenter, 151, 0)).Address)
+	assert.Equal(t, "Near Market Toilet, Old Town", locatePoint(server, apitest.OffsetPoint(apitest.CityCenter, 149, 0)).Address)
+	assert.Equal(t, "Old Town, Central Ward", locatePoint(server, apitest.OffsetPoint(apitest.CityCenter, 151, 0)).Address)
 }
 
 func TestAddressNamesNearestArea(t *testing.T) {
@@ -67,7 +67,7 @@ func TestAddressNamesNearestArea(t *testing.T) {
 	server.CreateArea("Far Colony", apitest.OffsetPoint(apitest.CityCenter, 900, 0))
 	server.CreateArea("Near Colony", apitest.OffsetPoint(apitest.CityCenter, 0, 800))
 
-	assert.Equal(t, "Near Colony, Central Ward", locate(server, apitest.CityCenter).Address)
+	assert.Equal(t, "Near Colony, Central Ward", locatePoint(server, apitest.CityCenter).Address)
 }
 
 func TestAddressIsTheZoneIfItHasNoArea(t *testing.T) {
@@ -77,5 +77,5 @@ func TestAddressIsTheZoneIfItHasNoArea(t *testing.T) {
 	server.CreateArea("Old Town", apitest.OffsetPoint(apitest.CityCenter, 200, 0))
 	server.CreateSquareZone("Fairground", apitest.CityCenter, 100)
 
-	assert.Equal(t, "Fairground", locate(server, apitest.CityCenter).Address)
+	assert.Equal(t, "Fairground", locatePoint(server, apitest.CityCenter).Address)
 }

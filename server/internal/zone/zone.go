@@ -13,6 +13,7 @@ import (
 	"saaf.app/server/internal/clock"
 	"saaf.app/server/internal/database"
 	"saaf.app/server/internal/reference"
+	"saaf.app/server/internal/reportfilter"
 )
 
 const summaryColumns = `id, name, sla_hours, auto_assign, max_tasks_per_worker, start_timeout_minutes, area_square_meters,
@@ -124,8 +125,7 @@ func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
 				(SELECT count(*) FROM areas WHERE zone_id = $1) AS areas,
 				(SELECT count(*) FROM facilities WHERE zone_id = $1 AND archived_at IS NULL) AS facilities,
 				(SELECT count(*) FROM user_zones WHERE zone_id = $1) AS staff,
-				(SELECT count(*) FROM reports
-					WHERE zone_id = $1 AND status IN ('submitted', 'assigned', 'in_progress')) AS reports,
+				(SELECT count(*) FROM reports r WHERE zone_id = $1 AND `+reportfilter.UnresolvedCondition+`) AS reports,
 				(SELECT count(*) FROM alerts WHERE zone_id = $1 AND acknowledged_at IS NULL) AS alerts`)
 		if err != nil {
 			return err
