@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -11,6 +12,7 @@ import (
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/apitest"
+	"saaf.app/server/internal/auth"
 )
 
 var center = apitest.CityCenter
@@ -112,4 +114,26 @@ func TestDistantReportCannotBeFollowed(t *testing.T) {
 	response := ward.CreateUser(api.RoleCitizen).PostReportAction(id, "follow", api.FollowInput(center))
 
 	response.RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestFollowerWhoWaitsForAMergeCountsTowardThePrimary(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	primary, duplicate := ward.Citizen.SubmitReport(center), ward.Citizen.SubmitReport(center)
+	follower := ward.CreateUser(api.RoleCitizen)
+	mergeContext, transaction := ward.DB.WithTransaction(t.Context())
+	defer transaction.Rollback(t.Context())
+	admin := auth.Caller{ID: ward.Supervisor.ID, Role: api.RoleAdmin}
+	require.NoError(t, ward.Duplicates.Merge(mergeContext, admin, primary.ID, []uuid.UUID{duplicate.ID}))
+	followErrors := make(chan error, 1)
+	go func() { followErrors <- ward.Duplicates.Follow(t.Context(), follower.ID, duplicate.ID, center) }()
+	require.Eventually(t, func() bool {
+		return apitest.QueryValue[bool](ward.Server,
+			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`)
+	}, time.Minute, 10*time.Millisecond)
+
+	require.NoError(t, transaction.Commit(t.Context()))
+	require.NoError(t, <-followErrors)
+
+	assert.Equal(t, 2, ward.Supervisor.GetReport(primary.ID).AffectedCount)
 }

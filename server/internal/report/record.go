@@ -3,6 +3,7 @@
 package report
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -93,11 +94,20 @@ func LockWithPrimary(ctx context.Context, tx pgx.Tx, id uuid.UUID) (record, prim
 	if err != nil {
 		return nil, nil, fmt.Errorf("select primary of report %s: %w", id, err)
 	}
-	if primary, err = Lock(ctx, tx, primaryID); err != nil || primaryID == id {
-		return primary, primary, err
+	if primary, err = Lock(ctx, tx, primaryID); err != nil {
+		return nil, nil, err
 	}
-	record, err = Lock(ctx, tx, id)
-	return record, primary, err
+	record = primary
+	if primaryID != id {
+		if record, err = Lock(ctx, tx, id); err != nil {
+			return nil, nil, err
+		}
+	}
+	// The previous holder of the lock can have merged the report, or withdrawn its primary.
+	if *cmp.Or(record.MergedIntoID, &id) != primaryID {
+		return LockWithPrimary(ctx, tx, id)
+	}
+	return record, primary, nil
 }
 
 // Event is one row of a report's history.
