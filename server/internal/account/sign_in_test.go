@@ -5,7 +5,9 @@ import (
 	"testing"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"saaf.app/server/api"
 	"saaf.app/server/internal/account"
@@ -30,6 +32,26 @@ func TestFirstSignInCreatesACitizenWhoseTokenWorks(t *testing.T) {
 	actual := apitest.Decode[api.User](server.NewAnonymousClient().WithToken(session.Token).Get("/me"))
 	assert.Equal(t, api.RoleCitizen, actual.Role)
 	assert.Equal(t, phone, actual.AuthSubject)
+}
+
+func TestCodeHasSixDigits(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.RequestCode(phone).RequireSuccess()
+
+	assert.Regexp(t, `^\d{6} is your`, server.SMS.ListMessages()[0].Body)
+}
+
+func TestTokenCarriesTheUserIDAndRole(t *testing.T) {
+	t.Parallel()
+	session := apitest.NewServer(t).SignInWithCode(phone)
+
+	claims := jwt.MapClaims{}
+	_, _, err := jwt.NewParser().ParseUnverified(session.Token, claims)
+
+	require.NoError(t, err)
+	assert.Equal(t, []any{session.User.ID.String(), "citizen"}, []any{claims["sub"], claims["role"]})
 }
 
 func TestSpellingsOfOneDestinationShareAnAccount(t *testing.T) {

@@ -94,6 +94,16 @@ func TestCSVIdentifiesNeitherAuthorNorWorker(t *testing.T) {
 	}
 }
 
+func TestCSVIgnoresThePageSizeOfTheTable(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	for range 25 {
+		f.insertReport(report{})
+	}
+
+	require.Len(t, f.exportRecords("limit=10"), 25)
+}
+
 func TestCSVHasEachReportOnceAcrossBatches(t *testing.T) {
 	const expectedCount = 8500
 	f := newFixture(t)

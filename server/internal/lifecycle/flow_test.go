@@ -42,6 +42,22 @@ func TestAuthorIsNotifiedOfEveryStatusChange(t *testing.T) {
 	assert.Equal(t, expected, ward.Citizen.ListNotificationKinds())
 }
 
+func TestAuthorIsNotifiedOfChangesOutsideTheMainFlow(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	id := ward.CreateResolvedReport().ID
+	ward.Citizen.Post("/notifications/read", api.NotificationSelection{}).RequireSuccess()
+
+	ward.Citizen.PostReportAction(id, "reopen", nil).RequireSuccess()
+	ward.Citizen.PostReportAction(id, "withdraw", nil).RequireSuccess()
+	ward.Supervisor.PostReportAction(ward.Citizen.SubmitReport(center).ID, "reject", rejection).RequireSuccess()
+
+	expected := []api.NotificationKind{
+		api.NotificationKindReportReopened, api.NotificationKindReportWithdrawn, api.NotificationKindReportRejected,
+	}
+	assert.Equal(t, expected, ward.Citizen.ListNotificationKinds())
+}
+
 func TestAuthorCanDownloadTheAfterPhoto(t *testing.T) {
 	t.Parallel()
 	ward := apitest.NewWard(t)

@@ -88,6 +88,17 @@ func TestDescriptionIsCountedInCodePointsAfterTrimming(t *testing.T) {
 	}
 }
 
+func TestDescriptionMayHave1000Characters(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	for length, expected := range map[int]int{1000: http.StatusCreated, 1001: http.StatusUnprocessableEntity} {
+		input := apitest.BuildReportInput(center)
+		input.Description = new(strings.Repeat("क", length))
+
+		assert.Equal(t, expected, ward.Citizen.Post("/reports", input).Status, length)
+	}
+}
+
 func TestPinMayLie200MetersFromTheFix(t *testing.T) {
 	t.Parallel()
 	submitWithFixAt(apitest.NewWard(t).Citizen, 200).RequireSuccess()
