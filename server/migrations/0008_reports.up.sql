@@ -73,6 +73,9 @@ CREATE INDEX reports_status_index ON reports (status, category, zone_id) INCLUDE
 CREATE INDEX reports_unresolved_index ON reports (zone_id, created_at, id)
     INCLUDE (status, category, due_at, is_blocked, reopen_count)
     WHERE merged_into_id IS NULL AND status IN ('submitted', 'assigned', 'in_progress');
+CREATE INDEX reports_unresolved_created_index ON reports (created_at, id)
+    INCLUDE (zone_id, status, category, due_at, is_blocked, reopen_count)
+    WHERE merged_into_id IS NULL AND status IN ('submitted', 'assigned', 'in_progress');
 CREATE INDEX reports_cell_index ON reports (cell_x, cell_y) INCLUDE (lat, lon, created_at, id, zone_id, status, category)
     WHERE merged_into_id IS NULL;
 -- Every search reads the whole pending list, so it is kept at a sixteenth of the default size.

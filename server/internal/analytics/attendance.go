@@ -13,6 +13,7 @@ import (
 	"saaf.app/server/internal/database"
 )
 
+// maxAttendanceDays must fit the bit mask in countPresentWorkers.
 const maxAttendanceDays = 31
 
 // GetAttendanceMetrics counts the workers of the filter's zones who started a shift on each day.
@@ -53,25 +54,28 @@ func (s *Service) GetAttendanceMetrics(ctx context.Context, caller auth.Caller, 
 	return metrics, nil
 }
 
+// countPresentWorkers reads one bit mask per worker, in which bit n is set if they started a shift
+// on day n of the period. That needs one index scan per worker, and no sort or hash of shifts.
 func (s *Service) countPresentWorkers(ctx context.Context, conditions *database.Conditions, days period) (map[date]int, error) {
 	starts, _ := listBounds(days.split(false))
+	midnights := conditions.Bind(starts) + `::date[]::timestamptz[]`
 	query := `
-		WITH workers AS MATERIALIZED (SELECT id FROM users u WHERE ` + conditions.SQL() + `)
-		SELECT day, (
-			SELECT count(*) FROM workers WHERE id IN (
-				SELECT worker_id FROM shifts WHERE start_at >= day::timestamptz AND start_at < (day + 1)::timestamptz)
-		)
-		FROM unnest(` + conditions.Bind(starts) + `::date[]) AS day`
-	rows, err := s.DB.Query(ctx, query, conditions.Arguments...)
+		SELECT (
+			SELECT coalesce(bit_or(1::bigint << (width_bucket(start_at, (SELECT ` + midnights + `)) - 1)), 0) FROM shifts
+			WHERE worker_id = u.id AND start_at >= ` + conditions.Bind(days.start.toTime()) + `::date::timestamptz
+				AND start_at < ` + conditions.Bind(days.end.toTime()) + `::date::timestamptz)
+		FROM users u WHERE ` + conditions.SQL()
+	dayMasks, err := database.CollectRows(ctx, s.DB, pgx.RowTo[int64], query, conditions.Arguments...)
 	if err != nil {
 		return nil, fmt.Errorf("count present workers: %w", err)
 	}
 	presentCounts := map[date]int{}
-	var day time.Time
-	var presentCount int
-	_, err = pgx.ForEachRow(rows, []any{&day, &presentCount}, func() error {
-		presentCounts[getDate(day)] = presentCount
-		return nil
-	})
-	return presentCounts, err
+	for day := days.start; day < days.end; day++ {
+		presentCount := 0
+		for _, dayMask := range dayMasks {
+			presentCount += int(dayMask >> (day - days.start) & 1)
+		}
+		presentCounts[day] = presentCount
+	}
+	return presentCounts, nil
 }

@@ -10,13 +10,18 @@ import (
 	"saaf.app/server/internal/reportfilter"
 )
 
-// getCountCap bounds the rows that a count reads, so that its time does not grow with the table.
+// The caps bound the rows that a count reads, so that its time does not grow with the table.
 // A search has to read table rows, where the other filters read only an index.
+const (
+	defaultCountCap = 2500
+	searchCountCap  = 250
+)
+
 func getCountCap(filter reportfilter.Filter) int {
 	if filter.Search != nil && *filter.Search != "" {
-		return 250
+		return searchCountCap
 	}
-	return 2500
+	return defaultCountCap
 }
 
 // List returns one page of the supervisor's complaints table, newest first.
@@ -31,12 +36,15 @@ func (s *Service) List(
 	if err != nil {
 		return api.ReportPage{}, err
 	}
-	ids, nextCursor, err := s.selectPage(ctx, "reports", conditions, page)
+	// Reading this far ahead usually gives the count too, which spares a second scan.
+	countCap := getCountCap(filter)
+	keys, err := s.selectKeys(ctx, "reports", conditions, page.After, max(page.QueryLimit(), searchCountCap+1))
 	if err != nil {
 		return api.ReportPage{}, err
 	}
-	totalCount, countCap := len(ids), getCountCap(filter)
-	if page.After != nil || nextCursor != nil {
+	ids, nextCursor := trimKeys(page, keys)
+	totalCount := len(keys)
+	if page.After != nil || (totalCount > searchCountCap && totalCount <= countCap) {
 		if totalCount, err = s.countMatches(ctx, caller, filter, countCap+1); err != nil {
 			return api.ReportPage{}, err
 		}

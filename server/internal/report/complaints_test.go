@@ -114,6 +114,14 @@ func TestEachFilterSelectsItsReport(t *testing.T) {
 	}
 }
 
+func TestStatusThatTheQueueExcludesMatchesNothing(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	ward.Citizen.SubmitReport(center)
+
+	assert.Empty(t, ward.Supervisor.ListReportIDs("?queue=needs_action&status=resolved"))
+}
+
 func TestMalformedFilterNamesItsParameter(t *testing.T) {
 	t.Parallel()
 	ward := apitest.NewWard(t)

@@ -51,10 +51,11 @@ func (s *Service) ListMine(ctx context.Context, caller auth.Caller, params api.L
 		UNION
 		SELECT id, reports.created_at, status FROM reports JOIN report_followers ON report_id = id WHERE user_id = %[1]s
 	)`, conditions.Bind(caller.ID))
-	ids, nextCursor, err := s.selectPage(ctx, source, &conditions, page)
+	keys, err := s.selectKeys(ctx, source, &conditions, page.After, page.QueryLimit())
 	if err != nil {
 		return api.ReportList{}, err
 	}
+	ids, nextCursor := trimKeys(page, keys)
 	items, err := s.listByIDs(ctx, caller, ids, true)
 	return api.ReportList{Items: items, NextCursor: nextCursor}, err
 }
@@ -83,24 +84,30 @@ func (s *Service) listByIDs(ctx context.Context, caller auth.Caller, ids []uuid.
 // one generic plan, although the best index depends on how rare the filtered values are.
 const customPlan = pgx.QueryExecModeCacheDescribe
 
-// selectPage returns the ids of one page of source, newest first. It adds to conditions.
-func (s *Service) selectPage(
-	ctx context.Context, source string, conditions *database.Conditions, page database.Page[database.TimeKey],
-) ([]uuid.UUID, *string, error) {
-	if page.After != nil {
-		conditions.Add("(r.created_at, r.id) < (%s, %s)", page.After.Time, page.After.ID)
+// selectKeys returns the sort keys of the rows of source that follow after, newest first. It adds
+// to conditions.
+func (s *Service) selectKeys(
+	ctx context.Context, source string, conditions *database.Conditions, after *database.TimeKey, limit int,
+) ([]database.TimeKey, error) {
+	if after != nil {
+		conditions.Add("(r.created_at, r.id) < (%s, %s)", after.Time, after.ID)
 	}
 	query := fmt.Sprintf(`SELECT r.created_at, r.id FROM %s r WHERE %s ORDER BY r.created_at DESC, r.id DESC LIMIT %d`,
-		source, conditions.SQL(), page.QueryLimit())
+		source, conditions.SQL(), limit)
 	keys, err := database.CollectRows(ctx, s.DB, pgx.RowToStructByPos[database.TimeKey],
 		query, append([]any{customPlan}, conditions.Arguments...)...)
 	if err != nil {
-		return nil, nil, fmt.Errorf("select page of reports: %w", err)
+		return nil, fmt.Errorf("select page of reports: %w", err)
 	}
+	return keys, nil
+}
+
+// trimKeys returns the ids of the page and the next cursor.
+func trimKeys(page database.Page[database.TimeKey], keys []database.TimeKey) ([]uuid.UUID, *string) {
 	keys, nextCursor := database.TrimPage(page, keys, func(key database.TimeKey) database.TimeKey { return key })
 	ids := make([]uuid.UUID, len(keys))
 	for index, key := range keys {
 		ids[index] = key.ID
 	}
-	return ids, nextCursor, nil
+	return ids, nextCursor
 }

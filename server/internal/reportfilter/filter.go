@@ -16,6 +16,7 @@ import (
 	"saaf.app/server/internal/apperror"
 	"saaf.app/server/internal/auth"
 	"saaf.app/server/internal/database"
+	"saaf.app/server/internal/lifecycle/transition"
 )
 
 // UnresolvedCondition selects the reports, aliased r, that still need work. The partial indexes
@@ -46,7 +47,7 @@ func (f Filter) BuildConditions(caller auth.Caller, now time.Time) (*database.Co
 		addMembership(conditions, "r.zone_id", zoneIDs)
 	}
 	if f.Statuses != nil && len(*f.Statuses) > 0 {
-		addMembership(conditions, "r.status", *f.Statuses)
+		addMembership(conditions, "r.status", f.listPossibleStatuses())
 	}
 	if f.Categories != nil && len(*f.Categories) > 0 {
 		addMembership(conditions, "r.category", *f.Categories)
@@ -88,13 +89,24 @@ func (f Filter) ResolveZoneIDs(caller auth.Caller) []uuid.UUID {
 	})
 }
 
+// listPossibleStatuses drops the statuses that the queue excludes. PostgreSQL does not notice the
+// contradiction, and would read the whole table to find nothing.
+func (f Filter) listPossibleStatuses() []api.ReportStatus {
+	return slices.DeleteFunc(slices.Clone(*f.Statuses), func(status api.ReportStatus) bool {
+		return f.Queue != nil && transition.IsUnresolved(status) == (*f.Queue == api.ReportQueueReview)
+	})
+}
+
 // addMembership compares one value with "=", which lets an index return rows in order.
 func addMembership[T any](conditions *database.Conditions, column string, values []T) {
-	if len(values) == 1 {
+	switch len(values) {
+	case 0:
+		conditions.Add("false")
+	case 1:
 		conditions.Add(column+" = %s", values[0])
-		return
+	default:
+		conditions.Add(column+" = ANY(%s)", values)
 	}
-	conditions.Add(column+" = ANY(%s)", values)
 }
 
 func getMidnight(date types.Date, location *time.Location) time.Time {
