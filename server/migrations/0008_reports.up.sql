@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
 CREATE SEQUENCE report_reference_sequence MAXVALUE 1073741823;
 
 -- Six characters of Crockford's base 32. Multiplication by an odd number is a
@@ -12,6 +14,20 @@ BEGIN
         remainder := remainder / 32;
     END LOOP;
     RETURN reference;
+END
+$$;
+
+-- The words of an address, split at ASCII punctuation, and their prefixes of up to 6 characters.
+-- internal/reportfilter splits a search in the same way.
+CREATE FUNCTION list_search_terms(address text) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+    terms text[] := tsvector_to_array(to_tsvector('simple', regexp_replace(address, '[!-/:-@[-`{-~]', ' ', 'g')));
+    word text;
+BEGIN
+    FOREACH word IN ARRAY terms LOOP
+        terms := terms || ARRAY[left(word, 1), left(word, 2), left(word, 3), left(word, 4), left(word, 5), left(word, 6)];
+    END LOOP;
+    RETURN array_to_tsvector(terms);
 END
 $$;
 
@@ -59,16 +75,15 @@ CREATE TABLE reports (
     description        text NOT NULL DEFAULT '',
     photo_ids          uuid[] NOT NULL DEFAULT '{}',
     voice_id           uuid,
-    -- The words of address, split at ASCII punctuation as internal/reportfilter splits a search.
-    address_words      tsvector NOT NULL
-        GENERATED ALWAYS AS (to_tsvector('simple', regexp_replace(address, '[!-/:-@[-`{-~]', ' ', 'g'))) STORED
+    search_terms       tsvector NOT NULL GENERATED ALWAYS AS (list_search_terms(address)) STORED
 );
 
 -- The included columns let the complaints table filter and count without reading rows.
 CREATE INDEX reports_created_index ON reports (created_at, id) INCLUDE (zone_id, status, category)
     WHERE merged_into_id IS NULL;
 CREATE INDEX reports_zone_index ON reports (zone_id, created_at, id) INCLUDE (status, category, merged_into_id);
-CREATE INDEX reports_status_index ON reports (status, category, zone_id) INCLUDE (created_at, id)
+CREATE INDEX reports_status_index ON reports (status, category, zone_id)
+    INCLUDE (created_at, id, due_at, is_blocked, reopen_count)
     WHERE merged_into_id IS NULL;
 CREATE INDEX reports_unresolved_index ON reports (zone_id, created_at, id)
     INCLUDE (status, category, due_at, is_blocked, reopen_count)
@@ -79,7 +94,7 @@ CREATE INDEX reports_unresolved_created_index ON reports (created_at, id)
 CREATE INDEX reports_cell_index ON reports (cell_x, cell_y) INCLUDE (lat, lon, created_at, id, zone_id, status, category)
     WHERE merged_into_id IS NULL;
 -- Every search reads the whole pending list, so it is kept at a sixteenth of the default size.
-CREATE INDEX reports_address_index ON reports USING gin (address_words) WITH (gin_pending_list_limit = 256);
+CREATE INDEX reports_search_index ON reports USING gin (search_terms, zone_id) WITH (gin_pending_list_limit = 256);
 CREATE INDEX reports_review_index ON reports (created_at, id) WHERE review_reasons IS NOT NULL;
 CREATE INDEX reports_author_index ON reports (author_id, created_at, id) WHERE author_id IS NOT NULL;
 CREATE INDEX reports_merged_index ON reports (merged_into_id) WHERE merged_into_id IS NOT NULL;

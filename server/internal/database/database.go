@@ -46,6 +46,9 @@ func Open(ctx context.Context, options Options) (*DB, error) {
 	config.ConnConfig.RuntimeParams["timezone"] = options.Location.String()
 	// PostGIS functions have high planner costs, which trigger JIT compilation for short queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default of 4 models spinning disks, and makes the planner combine large bitmaps where
+	// an ordered index scan would stop after one page of results.
+	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",

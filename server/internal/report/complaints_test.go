@@ -95,7 +95,7 @@ func TestEachFilterSelectsItsReport(t *testing.T) {
 	ward.CreateArea("Jayanagar", center)
 	ward.Citizen.SubmitReport(center)
 	pin := apitest.OffsetPoint(center, 2000, 2000)
-	ward.CreateArea("शिवाजी नगर, M.G. Road", pin)
+	ward.CreateArea("शिवाजी नगर, M.G. Road Residency", pin)
 	input := apitest.BuildReportInput(pin)
 	input.Category = api.ReportCategoryWaterLeak
 	expected := ward.Supervisor.AssignReport(apitest.Decode[api.Report](ward.Citizen.Post("/reports", input)).ID, nil)
@@ -107,6 +107,8 @@ func TestEachFilterSelectsItsReport(t *testing.T) {
 		"search=" + strings.ToLower(expected.Reference),
 		"search=" + url.QueryEscape("शिवाजी"),
 		"search=" + url.QueryEscape("m.g. ro"),
+		"search=" + url.QueryEscape("शिव"),
+		"search=Residen",
 		"search=" + url.QueryEscape(`road' & !\ (`),
 		fmt.Sprintf("bbox=%v,%v,%v,%v", pin.Lon, pin.Lat, pin.Lon+0.001, pin.Lat+0.001),
 	} {

@@ -3,9 +3,14 @@ package reportfilter
 import (
 	"regexp"
 	"strings"
+	"unicode/utf8"
 
 	"saaf.app/server/internal/database"
 )
+
+// maxStoredPrefixLength is the longest prefix in reports.search_terms. The index can skip through
+// the rows of a stored term, but reads every row that a ":*" term matches, and short prefixes match many.
+const maxStoredPrefixLength = 6
 
 var (
 	referencePattern = regexp.MustCompile(`^[0-9A-Z]{6}$`)
@@ -22,8 +27,11 @@ func addSearch(conditions *database.Conditions, text string) {
 	if len(words) == 0 {
 		return
 	}
-	const addressCondition = "r.address_words @@ to_tsquery('simple', %s)"
-	query := "'" + strings.Join(words, "' & '") + "':*"
+	const addressCondition = "r.search_terms @@ to_tsquery('simple', %s)"
+	query := "'" + strings.Join(words, "' & '") + "'"
+	if utf8.RuneCountInString(words[len(words)-1]) > maxStoredPrefixLength {
+		query += ":*"
+	}
 	if reference := referenceNormalizer.Replace(strings.ToUpper(text)); referencePattern.MatchString(reference) {
 		// The reference of a merged report finds the report that it was merged into.
 		conditions.Add("r.id = (SELECT coalesce(merged_into_id, id) FROM reports WHERE reference = %s) OR "+addressCondition,
