@@ -1,36 +1,18 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {ProblemResponse} from './support/createFakeServer';
+import {buildFacility} from './support/cityFactories';
+import {flushUpdates, pressControl} from './support/interactions';
 import {buildUser, renderApp} from './support/renderApp';
 
-const facility = {
-  id: 'facility-1',
-  type: 'toilet',
-  name: 'Market Toilet',
-  lat: 21.15,
-  lon: 79.09,
-  hours: '',
-  accessibility: [],
-  cleanlinessStatus: 'clean',
-  avgRating: 0,
-  ratingCount: 0,
-  comments: [],
-};
+const facility = buildFacility();
 const listFacilities = {items: [facility], nextCursor: null};
-
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
-
-async function press(role, name) {
-  await flushUpdates();
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushUpdates();
-}
 
 async function openRateScreen(handlers) {
   const runtime = await renderApp({
     initialUrl: 'saaf://facilities/facility-1',
     handlers: {getFacility: facility, ...handlers},
   });
-  await press('button', 'Rate');
+  await pressControl('button', 'Rate');
   return runtime;
 }
 
@@ -43,7 +25,7 @@ describe('Facilities', () => {
       handlers: {listFacilities},
     });
 
-    await press('tab', 'Facilities');
+    await pressControl('tab', 'Facilities');
     await screen.findByText(/sorted by name/);
 
     expect(
@@ -57,7 +39,7 @@ describe('Facilities', () => {
       handlers: {listFacilities},
     });
 
-    await press('tab', 'Facilities');
+    await pressControl('tab', 'Facilities');
     await screen.findByText('Market Toilet');
 
     expect(screen.queryByRole('radio', {name: 'Map'})).toBeNull();
@@ -77,7 +59,7 @@ describe('Facilities', () => {
         getFacilityMap: {facilities: [], clusters: [cluster]},
       },
     });
-    await press('tab', 'Facilities');
+    await pressControl('tab', 'Facilities');
 
     fireEvent(
       await screen.findByLabelText('Map of facilities'),
@@ -95,7 +77,7 @@ describe('Rate', () => {
   test('sending without stars asks for them', async () => {
     await openRateScreen();
 
-    await press('button', 'Send rating');
+    await pressControl('button', 'Send rating');
 
     expect(
       await screen.findByText('Tap a star to give your rating.'),
@@ -108,13 +90,13 @@ describe('Rate', () => {
         throw new ProblemResponse(429, 'rating_limit_reached');
       },
     });
-    await press('radio', 'Very clean');
+    await pressControl('radio', 'Very clean');
     fireEvent.changeText(
       screen.getByLabelText('Comment (optional)'),
       'Has soap',
     );
 
-    await press('button', 'Send rating');
+    await pressControl('button', 'Send rating');
     await screen.findByText('You can rate a place once in 24 hours.');
 
     expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue(
@@ -129,7 +111,7 @@ test('Schedule shows a banner while notifications are denied', async () => {
     state: {permissions: {notifications: 'blocked'}},
   });
 
-  await press('tab', 'Schedule');
+  await pressControl('tab', 'Schedule');
 
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });
@@ -155,10 +137,10 @@ test('sign-out warns about unsent items', async () => {
       payload: {facilityId: facility.id, stars: 3},
     }),
   );
-  await press('tab', 'Me');
-  await press('button', 'Settings');
+  await pressControl('tab', 'Me');
+  await pressControl('button', 'Settings');
 
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out');
 
   expect(
     await screen.findByText(/^1 item hasn't been sent yet/),
@@ -167,9 +149,9 @@ test('sign-out warns about unsent items', async () => {
 
 test('confirming sign-out returns to Sign-in', async () => {
   await renderApp();
-  await press('tab', 'Me');
-  await press('button', 'Settings');
-  await press('button', 'Sign out');
+  await pressControl('tab', 'Me');
+  await pressControl('button', 'Settings');
+  await pressControl('button', 'Sign out');
 
   fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
 
@@ -180,11 +162,11 @@ test('confirming sign-out returns to Sign-in', async () => {
 
 test('leaving Profile with an unsaved name asks first', async () => {
   await renderApp();
-  await press('tab', 'Me');
-  await press('button', /Asha/);
+  await pressControl('tab', 'Me');
+  await pressControl('button', /Asha/);
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Asha Rao');
 
-  await press('button', 'Back');
+  await pressControl('button', 'Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {fixReceived} from '../src/store/locationSlice';
 import {ProblemResponse} from './support/createFakeServer';
+import {mockAppState} from './support/mockAppState';
 import {buildUser, renderApp} from './support/renderApp';
 
 const position = {lat: 12.93, lon: 77.58};
@@ -67,9 +68,20 @@ function refuseWith(status, code) {
   };
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({now: Date.parse('2027-01-11T10:00:00+05:30')}),
-);
+let emitAppState;
+
+async function setAppState(appState) {
+  await act(async () => emitAppState(appState));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Moves the clock without firing timers, as Android does while the app is not in front. */
+const suspendTimers = durationMs => jest.setSystemTime(Date.now() + durationMs);
+
+beforeEach(() => {
+  jest.useFakeTimers({now: Date.parse('2027-01-11T10:00:00+05:30')});
+  emitAppState = mockAppState();
+});
 
 test('Cancel during the countdown sends nothing', async () => {
   const {server, getMessages} = await openHome();
@@ -229,4 +241,64 @@ test.each([
   pressButton(name);
 
   expect(controls.getState().openedLinks).toEqual([expected]);
+});
+
+describe('leaving the app', () => {
+  test('during the countdown sends the alert at once', async () => {
+    const {server} = await openHome({handlers: {createAlert: sentAlert}});
+    await raiseAlert(1);
+
+    await setAppState('background');
+
+    expect(server.getRequests('createAlert')).toHaveLength(1);
+  });
+
+  test('offline opens the composer only on return, so that it cannot cover a call', async () => {
+    const {getMessages, controls} = await openHome();
+    act(() => controls.setState({isOnline: false}));
+    await raiseAlert(1);
+    await setAppState('background');
+    await advanceSeconds(5);
+    expect(getMessages()).toEqual([]);
+
+    await setAppState('active');
+
+    expect(getMessages()).toHaveLength(1);
+  });
+
+  test('for a location prompt leaves time for the first fix', async () => {
+    const {server, controls, store} = await openHome({
+      state: {locationMode: 'no_fix'},
+      handlers: {createAlert: sentAlert},
+    });
+    act(() => {
+      store.dispatch(fixReceived({lat: 13, lon: 77.6, accuracyM: 20}));
+    });
+    await raiseAlert(1);
+    await setAppState('background');
+    suspendTimers(20_000);
+    await setAppState('active');
+    await advanceSeconds(2);
+
+    await act(async () => controls.setState({locationMode: 'fix'}));
+    await advanceSeconds(1);
+
+    expect(server.getRequests('createAlert')).toMatchObject([{body: position}]);
+  });
+
+  test('until after the deadline opens no composer for a delivered alert', async () => {
+    const {server, getMessages} = await openHome({
+      handlers: {createAlert: pendingAlert, getAlert: pendingAlert},
+    });
+    await raiseAlert();
+    await setAppState('background');
+    await advanceSeconds(14);
+    suspendTimers(60_000);
+    server.handlers.getAlert = sentAlert;
+
+    await setAppState('active');
+    await advanceSeconds(2);
+
+    expect(getMessages()).toEqual([]);
+  });
 });

@@ -55,6 +55,7 @@ export function createMemoryMedia() {
         playback = options;
       },
       stopPlayback,
+      prefetch: async () => {},
     },
   };
 }

@@ -8,6 +8,9 @@ export class ProblemResponse extends Error {
   }
 }
 
+/** Returns the only page of a list response. */
+export const createPage = items => ({items, nextCursor: null});
+
 function matchOperation({method, url}) {
   const matches = Object.entries(operations).flatMap(
     ([operationId, operation]) => {

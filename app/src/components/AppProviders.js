@@ -19,7 +19,8 @@ function UserThemeProvider({children}) {
 
 /** Provides the device, store, translations and theme, once the persisted state has been read. */
 export function AppProviders({device, children}) {
-  const {ready, store, i18n} = getRuntime(device);
+  const runtime = getRuntime(device);
+  const {ready, store, i18n} = runtime;
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -27,8 +28,8 @@ export function AppProviders({device, children}) {
   }, [ready]);
 
   useEffect(
-    () => (isReady ? watchDeviceStatus(device, store.dispatch) : undefined),
-    [device, isReady, store],
+    () => (isReady ? watchDeviceStatus(device, runtime) : undefined),
+    [device, isReady, runtime],
   );
 
   if (!isReady) {

@@ -5,6 +5,7 @@ import {deliveryTimeoutMs, sendAlert} from '../services/emergency/sendAlert';
 import {selectHelpCenters} from '../store/citySlice';
 import {selectHomeSchedule} from '../store/scheduleApi';
 import {selectIsSignedIn} from '../store/sessionSlice';
+import {useAppActive} from './useAppActive';
 import {useCountdown} from './useCountdown';
 import {useDevice} from './useDevice';
 import {useFormat} from './useFormat';
@@ -33,18 +34,25 @@ export function useEmergencyAlert({isCancelled}) {
   const {status: positionStatus, fix, lastFix} = usePosition();
   const [countdownEndMs] = useState(() => Date.now() + countdownDurationMs);
   const seconds = useCountdown(countdownEndMs);
-  const hasFixTimedOut = useCountdown(countdownEndMs + fixTimeoutMs) === 0;
+  const isAppActive = useAppActive();
+  // On Android a location prompt suspends the app, so the timeouts start again on its return.
+  const waitStartMs = useMemo(
+    () => (isAppActive ? Math.max(countdownEndMs, Date.now()) : countdownEndMs),
+    [countdownEndMs, isAppActive],
+  );
+  const hasFixTimedOut = useCountdown(waitStartMs + fixTimeoutMs) === 0;
   const [attempt, setAttempt] = useState(null);
 
   const target = useMemo(
     () => findAlertTarget({fix, lastFix, homeArea, helpCenters}),
     [fix, lastFix, homeArea, helpCenters],
   );
-  const isDue =
-    !attempt &&
-    !isCancelled &&
-    seconds === 0 &&
-    (positionStatus !== 'locating' || hasFixTimedOut);
+  const isPositionSettled = positionStatus !== 'locating';
+  // Android runs no timer in the background, so a locked screen or a call ends the countdown.
+  const isWaitOver = isAppActive
+    ? seconds === 0 && (isPositionSettled || hasFixTimedOut)
+    : isPositionSettled;
+  const isDue = !attempt && !isCancelled && isWaitOver;
   const needsChoice = !target.center && helpCenters.length > 0;
 
   async function send(chosenTarget, startMs) {
@@ -60,7 +68,9 @@ export function useEmergencyAlert({isCancelled}) {
     setAttempt({target: chosenTarget, result});
   }
 
-  const sendToTarget = useEffectEvent(() => send(target, countdownEndMs));
+  const sendToTarget = useEffectEvent(() =>
+    send(target, isAppActive ? waitStartMs : Date.now()),
+  );
 
   useEffect(() => {
     if (isDue && !needsChoice) {

@@ -48,11 +48,7 @@ export function usePhotoCapture() {
 
   /** Resolves to at most `maxCount` `StoredFile`s. */
   function pickPhotos(maxCount) {
-    return capturePhotos(async () => {
-      // Older Android galleries ignore the selection limit.
-      const originals = await photos.pickPhotos({maxCount});
-      return originals.slice(0, maxCount);
-    });
+    return capturePhotos(() => photos.pickPhotos({maxCount}));
   }
 
   return {takePhoto, pickPhotos, isCapturing, isCameraDenied: camera.isDenied};

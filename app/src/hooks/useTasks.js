@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
-import {Image} from 'react-native';
+import {useMemo} from 'react';
 import {useGetTaskQuery, useListTasksQuery, workApi} from '../store/workApi';
 import {selectNewestResult} from '../utils/selectNewestResult';
 import {applyOutboxToTask, groupTasks} from '../utils/tasks';
@@ -8,17 +7,7 @@ import {useAppActive} from './useAppActive';
 import {useDevice} from './useDevice';
 import {useOutboxItems} from './useOutboxItems';
 import {usePosition} from './usePosition';
-
-/** Puts the photos of the worker's own tasks in the image cache, for use with no signal. */
-function usePhotoPrefetch(tasks) {
-  useEffect(() => {
-    const urls =
-      tasks
-        ?.filter(task => task.status !== 'open')
-        .flatMap(task => task.report.photoUrls) ?? [];
-    Promise.allSettled(urls.map(url => Image.prefetch(url)));
-  }, [tasks]);
-}
+import {useTaskMediaPrefetch} from './useTaskMediaPrefetch';
 
 /** Returns the `assigned` and `open` tasks with their unsent updates applied, and their `query`. */
 export function useTasks() {
@@ -30,7 +19,7 @@ export function useTasks() {
   const query = useListTasksQuery({lat: origin?.lat, lon: origin?.lon});
   const serverTasks = query.currentData?.items;
 
-  usePhotoPrefetch(serverTasks);
+  useTaskMediaPrefetch(serverTasks);
   const groups = useMemo(() => {
     const tasks = (serverTasks ?? []).map(task =>
       applyOutboxToTask(task, outboxItems, files),

@@ -1,5 +1,6 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {useReducedMotion} from '../hooks/useReducedMotion';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const Stack = createStackNavigator();
 
@@ -12,12 +13,18 @@ function getItemId({params = {}}) {
   );
 }
 
+function renderScreenLayout({children}) {
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+}
+
 /** A stack of `screens`, an object of components by route name. The first is the initial route. */
 export function ScreenStack({screens}) {
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false, animation, cardStyle}}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{headerShown: false, animation, cardStyle}}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen
           key={name}

@@ -113,7 +113,8 @@
  * @property {(options: {maxCount: number}) => Promise<Photo[]>} pickPhotos
  *   Resolves to an empty array when cancelled.
  * @property {(photo: Photo) => Promise<Photo>} compressPhoto Returns an upright
- *   JPEG with a long edge of at most 1600 px and a size of at most 2 MB.
+ *   JPEG with a long edge of at most 1600 px and a size of at most 2 MB, and
+ *   deletes the temporary original.
  */
 
 /**
@@ -161,6 +162,8 @@
  * @typedef {object} Player
  * @property {(uri: string, options: PlaybackOptions) => Promise<void>} startPlayback
  *   `uri` is a file URI or an HTTP URL.
+ * @property {(url: string) => Promise<void>} prefetch Downloads the voice note
+ *   at a signed media `url`, so that it plays offline under any later signature.
  * @property {() => Promise<void>} stopPlayback
  */
 
@@ -178,7 +181,8 @@
  * @typedef {object} NotificationService
  * @property {(notification: LocalNotification) => Promise<void>} show
  * @property {(notifications: ScheduledNotification[]) => Promise<void>} replaceSchedule
- *   Cancels every scheduled notification, then schedules those in the future.
+ *   Cancels the scheduled notifications, then schedules those in the future. A
+ *   due one that the system has yet to show stays if `notifications` has its id.
  * @property {() => Promise<void>} cancelAll Removes shown and scheduled ones.
  */
 
@@ -275,6 +279,7 @@
  * @typedef {'permission_denied' | 'timeout' | 'unavailable' | 'file_missing' | 'failed'} DeviceErrorCode
  */
 
+/** The failure of a device service. */
 export class DeviceError extends Error {
   /**
    * @param {DeviceErrorCode} code

@@ -41,8 +41,11 @@ function createRuntime(device) {
   const outbox = createOutbox({
     device,
     api: apiClient,
-    onDelivered: (item, result) =>
-      store.dispatch(cacheDeliveredItem(item, result)),
+    async onDelivered(item, result) {
+      await store.dispatch(cacheDeliveredItem(item, result));
+      // The item is removed next, so the row that replaces it must be durable.
+      await persistor.flush();
+    },
   });
   const {store, persistor, rehydration} = createStore({
     device,

@@ -9,10 +9,10 @@ import {syncProfile} from '../store/sessionThunks';
 
 /**
  * Keeps connectivity and app activity in the store, and refreshes server data at launch, on
- * reconnect and on foreground.
+ * reconnect and on foreground. Writes the pending state to storage when the app leaves the screen.
  * @returns {() => void} Stops watching.
  */
-export function watchDeviceStatus(device, dispatch) {
+export function watchDeviceStatus(device, {store: {dispatch}, persistor}) {
   function refreshServerData() {
     dispatch(fetchConfig());
     dispatch(fetchHelpCenters());
@@ -27,9 +27,12 @@ export function watchDeviceStatus(device, dispatch) {
     }
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
-    dispatch(appActivityChanged(appState === 'active'));
+    dispatch(appActivityChanged(appState !== 'background'));
     if (appState === 'active') {
       refreshServerData();
+    } else {
+      // redux-persist writes on a timer, and Android runs no timer in the background.
+      persistor.flush();
     }
   });
 

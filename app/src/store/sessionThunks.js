@@ -100,7 +100,8 @@ export function restoreSession() {
     const token = await credentials.loadToken();
     if (token) {
       const userId = selectUser(getState()).id;
-      await outbox.activate(userId);
+      // An unreadable outbox must not keep the app, and Emergency, from opening.
+      await outbox.activate(userId).catch(() => {});
       device.push.register({userId, token});
     } else {
       dispatch(sessionExpired());

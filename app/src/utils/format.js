@@ -1,10 +1,11 @@
-import {differenceInCalendarDays, parseISO} from 'date-fns';
 import {
   millisecondsInMinute,
   minutesInDay,
   minutesInHour,
   secondsInMinute,
 } from 'date-fns/constants';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {parseISO} from 'date-fns/parseISO';
 
 const metersPerKilometer = 1000;
 

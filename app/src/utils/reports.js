@@ -12,7 +12,7 @@ export const categoryIcons = {
  * Returns the report in an outbox `item` with the fields of a server report. Its
  * `status` is `waiting` or `refused`, and its media URLs are local.
  */
-export function createUnsentReport(item, files) {
+function createUnsentReport(item, files) {
   const {id, payload, photos, voiceNote, capturedAt, error} = item;
   const photoUrls = photos.map(photo => files.getUri(photo));
   return {

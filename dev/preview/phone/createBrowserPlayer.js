@@ -31,5 +31,9 @@ export function createBrowserPlayer() {
     playback = {audio, onEnd};
   }
 
-  return {startPlayback, stopPlayback};
+  async function prefetch(url) {
+    await (await fetch(url)).blob();
+  }
+
+  return {startPlayback, stopPlayback, prefetch};
 }

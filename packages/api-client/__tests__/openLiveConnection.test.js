@@ -58,3 +58,15 @@ test('close cancels a pending reconnection', () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+test('a socket that opens after close is closed without authenticating', () => {
+  const {connection, sockets} = openConnection();
+  const [socket] = sockets;
+  connection.close();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledTimes(1);
+  expect(socket.send).not.toHaveBeenCalled();
+});

@@ -70,6 +70,8 @@ export function openLiveConnection({
   return {
     close() {
       clearTimeout(reconnectTimerId);
+      // React Native on Android ignores `close` until the socket is open.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

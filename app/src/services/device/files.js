@@ -3,10 +3,12 @@ import {
   exists,
   mkdir,
   moveFile,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as createUuid} from 'uuid';
 import {DeviceError} from '../deviceServices';
+import {voiceNoteCacheDirectory} from './voiceNoteCache';
 import {wrapFailure} from './wrapFailure';
 
 const mediaDirectory = `${DocumentDirectoryPath}/media`;
@@ -19,6 +21,15 @@ const getUri = file => encodeURI(`file://${getAbsolutePath(file)}`);
 async function deletePath(absolutePath) {
   if (await exists(absolutePath)) {
     await unlink(absolutePath);
+  }
+}
+
+/** Deletes the file at `uri` only if it is in the app's temporary directory. Never rejects. */
+export async function deleteTemporaryFile(uri) {
+  const path = uri.replace('file://', '');
+  // iOS names that directory both with and without `/private`.
+  if (path.includes(TemporaryDirectoryPath.replace(/^\/private/, ''))) {
+    await deletePath(path).catch(() => {});
   }
 }
 
@@ -50,6 +61,9 @@ export function createFileService() {
       return {uri: getUri(file), type: file.mimeType, name: file.path};
     },
     deleteFile: file => deletePath(getAbsolutePath(file)),
-    deleteAllFiles: () => deletePath(mediaDirectory),
+    async deleteAllFiles() {
+      await deletePath(mediaDirectory);
+      await deletePath(voiceNoteCacheDirectory);
+    },
   };
 }

@@ -22,8 +22,10 @@ export function createNetworkService(apiUrl) {
     onChange(listener) {
       let wasOnline;
       return NetInfo.addEventListener(state => {
-        if (isOnline(state) !== wasOnline) {
-          wasOnline = isOnline(state);
+        // NetInfo's first event is the state at the time of subscription.
+        const hasChanged = wasOnline === !isOnline(state);
+        wasOnline = isOnline(state);
+        if (hasChanged) {
           listener(wasOnline);
         }
       });

@@ -5,9 +5,12 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {colors} from '@saaf/design-tokens';
+import {createLock} from '../createLock';
 
 /** Notifee throws if the trigger time has passed when it validates it. */
 const minScheduleLeadMs = 1000;
+
+const canSchedule = fireAtMs => fireAtMs > Date.now() + minScheduleLeadMs;
 
 async function buildNotification({id, channel, title, body, url}) {
   // Creating an existing channel updates its name to the current language.
@@ -27,11 +30,27 @@ async function buildNotification({id, channel, title, body, url}) {
   };
 }
 
+/**
+ * Cancels every trigger, except one of `notifications` that is due: an inexact
+ * alarm fires late, and a trigger in the past cannot be created again.
+ */
+async function cancelReplaceableTriggers(notifications) {
+  const plannedIds = new Set(notifications.map(({id}) => id));
+  const isAboutToFire = ({notification, trigger}) =>
+    plannedIds.has(notification.id) && !canSchedule(trigger.timestamp);
+  const ids = (await notifee.getTriggerNotifications())
+    .filter(scheduled => !isAboutToFire(scheduled))
+    .map(({notification}) => notification.id);
+  if (ids.length > 0) {
+    await notifee.cancelTriggerNotifications(ids);
+  }
+}
+
 async function replaceSchedule(notifications) {
-  await notifee.cancelTriggerNotifications();
+  await cancelReplaceableTriggers(notifications);
   for (const notification of notifications) {
     const content = await buildNotification(notification);
-    if (notification.fireAtMs > Date.now() + minScheduleLeadMs) {
+    if (canSchedule(notification.fireAtMs)) {
       await notifee.createTriggerNotification(content, {
         type: TriggerType.TIMESTAMP,
         timestamp: notification.fireAtMs,
@@ -45,21 +64,16 @@ async function replaceSchedule(notifications) {
 
 /** @returns {import('../deviceServices').NotificationService} */
 export function createNotificationService() {
-  let scheduling = Promise.resolve();
-
-  /** Overlapping changes would interleave their cancellations and additions. */
-  function enqueueChange(change) {
-    scheduling = scheduling.then(change, change);
-    return scheduling;
-  }
+  // Overlapping changes would interleave their cancellations and additions.
+  const runExclusive = createLock();
 
   return {
     async show(notification) {
       await notifee.displayNotification(await buildNotification(notification));
     },
     replaceSchedule: notifications =>
-      enqueueChange(() => replaceSchedule(notifications)),
-    cancelAll: () => enqueueChange(() => notifee.cancelAllNotifications()),
+      runExclusive(() => replaceSchedule(notifications)),
+    cancelAll: () => runExclusive(() => notifee.cancelAllNotifications()),
   };
 }
 

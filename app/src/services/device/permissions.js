@@ -8,6 +8,7 @@ import {
   requestNotifications,
   RESULTS,
 } from 'react-native-permissions';
+import {createLock} from '../createLock';
 
 const {ANDROID, IOS} = PERMISSIONS;
 
@@ -57,6 +58,19 @@ async function requestPermission(name) {
  * @returns {import('../deviceServices').PermissionService}
  */
 export function createPermissionService(storage) {
+  // Android refuses, unasked, a request that is made while another prompt is open.
+  const runExclusive = createLock();
+  // Android resumes the app before it reports the answer, and a screen may then ask again.
+  const pendingRequestsByName = new Map();
+
+  async function requestAndRemember(name) {
+    const status = await requestPermission(name);
+    await (status === 'granted'
+      ? storage.removeItem(getRefusalKey(name))
+      : storage.setItem(getRefusalKey(name), status));
+    return status;
+  }
+
   return {
     async getStatus(name) {
       const status = await checkPermission(name);
@@ -66,12 +80,14 @@ export function createPermissionService(storage) {
       }
       return (await storage.getItem(getRefusalKey(name))) ?? 'undetermined';
     },
-    async request(name) {
-      const status = await requestPermission(name);
-      await (status === 'granted'
-        ? storage.removeItem(getRefusalKey(name))
-        : storage.setItem(getRefusalKey(name), status));
-      return status;
+    request(name) {
+      if (!pendingRequestsByName.has(name)) {
+        const request = runExclusive(() => requestAndRemember(name)).finally(
+          () => pendingRequestsByName.delete(name),
+        );
+        pendingRequestsByName.set(name, request);
+      }
+      return pendingRequestsByName.get(name);
     },
     openSettings: name =>
       openSettings(name === 'notifications' ? 'notifications' : 'application'),

@@ -1,6 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {DeviceError} from '../deviceServices';
+import {deleteTemporaryFile} from './files';
 import {wrapFailure} from './wrapFailure';
 
 const maxEdgePixels = 1600;
@@ -55,6 +56,8 @@ async function compressPhoto(photo) {
       'Cannot resize the photo',
     );
     if (size <= maxSizeBytes) {
+      // The picker's copy is several megabytes, and may hold GPS tags.
+      await deleteTemporaryFile(photo.uri);
       return {uri, mimeType: 'image/jpeg', width, height};
     }
   }

@@ -1,5 +1,6 @@
 import {createSound} from 'react-native-nitro-sound';
 import {onEnterBackground} from './onEnterBackground';
+import {cacheVoiceNote, resolveVoiceNoteUri} from './voiceNoteCache';
 import {wrapFailure} from './wrapFailure';
 
 const progressIntervalSeconds = 0.1;
@@ -31,7 +32,9 @@ export function createPlayer() {
       onProgress({positionMs: currentPosition, durationMs: duration}),
     );
     sound.addPlaybackEndListener(stopPlayback);
-    const started = sound.startPlayer(uri);
+    const started = resolveVoiceNoteUri(uri).then(playableUri =>
+      sound.startPlayer(playableUri),
+    );
     const unsubscribe = onEnterBackground(stopPlayback);
     playback = {sound, started, unsubscribe, onEnd};
     try {
@@ -44,5 +47,5 @@ export function createPlayer() {
     }
   }
 
-  return {startPlayback, stopPlayback};
+  return {startPlayback, stopPlayback, prefetch: cacheVoiceNote};
 }

@@ -1,5 +1,6 @@
 import {createApiClient, openLiveConnection} from '@saaf/api-client';
 import {createEmitter} from '../createEmitter';
+import {createLock} from '../createLock';
 
 const getPositionKey = userId => `device.pushPosition.${userId}`;
 
@@ -19,7 +20,7 @@ export function createPushGateway({apiUrl, network, storage, appState}) {
   const messages = createEmitter();
   let session = null;
   let connection = null;
-  let delivery = Promise.resolve();
+  const runExclusive = createLock();
 
   const api = createApiClient({
     baseUrl: apiUrl,
@@ -53,8 +54,7 @@ export function createPushGateway({apiUrl, network, storage, appState}) {
 
   function fetchMessages() {
     // Deliveries run one at a time. The next one resumes after a failure.
-    delivery = delivery.then(deliverPendingMessages).catch(() => {});
-    return delivery;
+    return runExclusive(deliverPendingMessages).catch(() => {});
   }
 
   function resetConnection() {

@@ -1,9 +1,13 @@
+import {AppState} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {formatSosMessage} from './alertTarget';
 
 /** How long after the countdown the gateway has to accept the server's SMS. */
 export const deliveryTimeoutMs = 15_000;
 const pollIntervalMs = 1000;
+/** A deadline that is noticed later than this passed while the app was suspended. */
+const maxTimerDelayMs = 2000;
+const finalPollTimeoutMs = 3000;
 
 /**
  * @typedef {object} AlertResult
@@ -17,15 +21,34 @@ const sleep = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Polls until delivery is no longer pending, or `signal` aborts. A failed poll is repeated. */
-async function waitForDelivery(apiClient, createdAlert, signal) {
+async function waitForDelivery(apiClient, createdAlert, {signal, deadlineMs}) {
+  const pollAlert = options =>
+    apiClient
+      .getAlert({path: {id: createdAlert.id}, ...options})
+      .catch(() => createdAlert);
   let alert = createdAlert;
   while (alert.deliveryStatus === 'pending' && !signal.aborted) {
     await sleep(pollIntervalMs);
-    alert = await apiClient
-      .getAlert({path: {id: createdAlert.id}, signal})
-      .catch(() => createdAlert);
+    alert = await pollAlert({signal});
   }
-  return alert;
+  const wasSuspended = Date.now() > deadlineMs + maxTimerDelayMs;
+  return alert.deliveryStatus === 'pending' && wasSuspended
+    ? pollAlert({timeoutMs: finalPollTimeoutMs})
+    : alert;
+}
+
+async function waitForForeground() {
+  if (AppState.currentState !== 'background') {
+    return;
+  }
+  await new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
 }
 
 async function sendThroughServer(apiClient, {position, center}, deadlineMs) {
@@ -38,7 +61,10 @@ async function sendThroughServer(apiClient, {position, center}, deadlineMs) {
       idempotencyKey: createUuid(),
       signal,
     });
-    const alert = await waitForDelivery(apiClient, createdAlert, signal);
+    const alert = await waitForDelivery(apiClient, createdAlert, {
+      signal,
+      deadlineMs,
+    });
     return {
       outcome: alert.deliveryStatus === 'sent' ? 'sent' : 'failed',
       alertId: alert.id,
@@ -73,6 +99,8 @@ export async function sendAlert(
     to: center.smsNumber,
     body: formatSosMessage(target.position, localTime),
   };
+  // From the background, the composer would be refused or would cover a call.
+  await waitForForeground();
   return sms.openComposer(message).then(
     () => ({...result, outcome: 'composer', message}),
     () => result,

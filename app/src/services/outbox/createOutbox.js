@@ -50,10 +50,10 @@ export function createOutbox({device, api, onDelivered}) {
    */
   async function activate(userId) {
     sender.pause();
-    const previousState = await store.update(state => ({
-      userId,
-      items: state.userId === userId ? state.items : [],
-    }));
+    // The same user needs no write, so that the app opens on a full disk.
+    const previousState = await store.update(state =>
+      state.userId === userId ? null : {userId, items: []},
+    );
     if (previousState.userId && previousState.userId !== userId) {
       await files.deleteAllFiles();
     }

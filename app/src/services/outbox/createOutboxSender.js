@@ -1,10 +1,11 @@
 import {createEmitter} from '../createEmitter';
-import {createLock} from './createLock';
+import {createLock} from '../createLock';
 import {deliverItem} from './deliverItem';
 import {
   getRetryDelayMs,
   isPermanentError,
   listSendableItems,
+  slowUploadTimeoutMs,
 } from './retryPolicy';
 
 /**
@@ -32,6 +33,7 @@ export function createOutboxSender({store, api, files, completeItem}) {
   const runExclusive = createLock();
   const outcomes = createEmitter();
   const retryAtMsByItemId = new Map();
+  const timedOutItemIds = new Set();
   /** `null` while paused. */
   let abortController = null;
 
@@ -51,6 +53,9 @@ export function createOutboxSender({store, api, files, completeItem}) {
       pause();
       return {status: 'waiting'};
     }
+    if (error.code === 'timeout') {
+      timedOutItemIds.add(item.id);
+    }
     const attempts = item.attempts + 1;
     retryAtMsByItemId.set(item.id, Date.now() + getRetryDelayMs(attempts));
     if (!isPermanentError(error)) {
@@ -65,8 +70,17 @@ export function createOutboxSender({store, api, files, completeItem}) {
   async function attemptDelivery(item) {
     const {signal} = abortController;
     const saveUrls = uploadedUrls => store.updateItem(item.id, {uploadedUrls});
+    const uploadTimeoutMs = timedOutItemIds.has(item.id)
+      ? slowUploadTimeoutMs
+      : undefined;
     try {
-      const result = await deliverItem(item, {api, files, signal, saveUrls});
+      const result = await deliverItem(item, {
+        api,
+        files,
+        signal,
+        uploadTimeoutMs,
+        saveUrls,
+      });
       if (!signal.aborted) {
         await completeItem(item, result);
       }

@@ -5,13 +5,20 @@ export function listFiles({photos = [], voiceNote}) {
   return voiceNote ? [...photos, voiceNote] : photos;
 }
 
-async function uploadMissingFiles(item, {api, files, signal, saveUrls}) {
+async function uploadMissingFiles(
+  item,
+  {api, files, signal, uploadTimeoutMs, saveUrls},
+) {
   let {uploadedUrls} = item;
   for (const file of listFiles(item)) {
     if (!uploadedUrls[file.path]) {
       const body = new FormData();
       body.append('file', await files.createUploadPart(file));
-      const {url} = await api.uploadMedia({body, signal});
+      const {url} = await api.uploadMedia({
+        body,
+        signal,
+        timeoutMs: uploadTimeoutMs,
+      });
       uploadedUrls = {...uploadedUrls, [file.path]: url};
       await saveUrls(uploadedUrls);
     }
@@ -33,6 +40,7 @@ async function uploadAndSend(item, context) {
  * @param {import('@saaf/api-client').ApiClient} context.api
  * @param {import('../deviceServices').FileService} context.files
  * @param {AbortSignal} context.signal
+ * @param {number} [context.uploadTimeoutMs] Replaces the client's timeout.
  * @param {(uploadedUrls: Record<string, string>) => Promise<unknown>} context.saveUrls
  *   Persists the progress, so that the next attempt resumes from it.
  */

@@ -1,8 +1,8 @@
 import {createEmitter} from '../createEmitter';
-import {createLock} from './createLock';
+import {createLock} from '../createLock';
 
 /** Separate from the cache, so that no cache reset can erase unsent items. */
-export const outboxStorageKey = 'saaf.outbox';
+const outboxStorageKey = 'saaf.outbox';
 
 /** Receives a stored value that this version of the app cannot parse. */
 export const outboxBackupKey = 'saaf.outbox.backup';
@@ -69,15 +69,18 @@ export function createOutboxStore(storage) {
   const changes = createEmitter();
   let state = null;
 
-  /** @param {(state: OutboxState) => Partial<OutboxState>} getChanges */
+  /** @param {(state: OutboxState) => ?Partial<OutboxState>} getChanges With `null`, nothing is written. */
   const update = getChanges =>
     runExclusive(async () => {
       const previousState = state ?? (await readState(storage));
-      const nextState = {...previousState, ...getChanges(previousState)};
-      await storage.setItem(
-        outboxStorageKey,
-        JSON.stringify({version: formatVersion, ...nextState}),
-      );
+      const stateChanges = getChanges(previousState);
+      const nextState = {...previousState, ...stateChanges};
+      if (stateChanges) {
+        await storage.setItem(
+          outboxStorageKey,
+          JSON.stringify({version: formatVersion, ...nextState}),
+        );
+      }
       state = nextState;
       changes.emit();
       return previousState;

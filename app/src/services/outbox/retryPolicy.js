@@ -4,6 +4,13 @@ import {getSequenceKey} from './outboxRequests';
 const minRetryDelayMs = 30_000;
 const maxRetryDelayMs = 30 * 60_000;
 
+/**
+ * The upload timeout of an item that has timed out before. A phone reports bytes as sent
+ * when they enter the socket's buffer, which can hold a whole photo, so a slow upload
+ * shows no progress while it drains.
+ */
+export const slowUploadTimeoutMs = 120_000;
+
 /** Returns the delay after `attemptCount` failures: 30 s, doubling up to 30 min. */
 export function getRetryDelayMs(attemptCount) {
   return Math.min(minRetryDelayMs * 2 ** (attemptCount - 1), maxRetryDelayMs);

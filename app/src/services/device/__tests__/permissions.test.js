@@ -13,6 +13,7 @@ const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, CAMERA} =
 let permissions;
 
 beforeEach(() => {
+  jest.clearAllMocks();
   Platform.OS = 'android';
   permissions = createPermissionService(createFakeDevice().device.storage);
 });
@@ -76,4 +77,36 @@ test('a refusal of notifications is reported', async () => {
   native.requestNotifications.mockResolvedValueOnce({status: 'blocked'});
 
   expect(await permissions.request('notifications')).toBe('blocked');
+});
+
+describe('while a prompt is open', () => {
+  const flushPromises = () => new Promise(resolve => setImmediate(resolve));
+
+  async function openCameraPrompt() {
+    const answerPrompt = await new Promise(onPrompt => {
+      native.requestMultiple.mockImplementationOnce(
+        () => new Promise(resolve => onPrompt(resolve)),
+      );
+      permissions.request('camera');
+    });
+    return status => answerPrompt({[CAMERA]: status});
+  }
+
+  test('a request for another permission waits', async () => {
+    await openCameraPrompt();
+
+    permissions.request('notifications');
+    await flushPromises();
+
+    expect(native.requestNotifications).not.toHaveBeenCalled();
+  });
+
+  test('a request for the same permission shares its answer', async () => {
+    const answerPrompt = await openCameraPrompt();
+
+    const actual = permissions.request('camera');
+    answerPrompt('denied');
+
+    expect(await actual).toBe('denied');
+  });
 });

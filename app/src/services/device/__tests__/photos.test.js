@@ -1,9 +1,15 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {unlink} from '@dr.pogodin/react-native-fs';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {createPhotoService} from '../photos';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  TemporaryDirectoryPath: '/private/cache/',
+  exists: async () => true,
+  unlink: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -78,3 +84,17 @@ test('an undecodable photo fails', async () => {
     code: 'failed',
   });
 });
+
+test.each([
+  ['file:///cache/a.heic', [['/cache/a.heic']]],
+  ['file:///sdcard/DCIM/a.heic', []],
+])(
+  'compressing %s deletes only a temporary original',
+  async (uri, expected) => {
+    ImageResizer.createResizedImage.mockResolvedValue({...resized, size: 3e5});
+
+    await photos.compressPhoto({...photo, uri});
+
+    expect(unlink.mock.calls).toEqual(expected);
+  },
+);

@@ -1,7 +1,15 @@
+import {downloadFile, exists, moveFile} from '@dr.pogodin/react-native-fs';
 import {createSound} from 'react-native-nitro-sound';
 import {createPlayer} from '../player';
-import {mockAppState} from './appState';
+import {mockAppState} from '../../../../__tests__/support/mockAppState';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  downloadFile: jest.fn(),
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
 jest.mock('react-native-nitro-sound', () => ({createSound: jest.fn()}));
 
 const uri = 'https://saaf.example.org/media/1';
@@ -12,6 +20,10 @@ let options;
 let emitAppState;
 
 beforeEach(() => {
+  const filePaths = new Set();
+  exists.mockImplementation(async path => filePaths.has(path));
+  moveFile.mockImplementation(async (source, path) => filePaths.add(path));
+  downloadFile.mockReset();
   emitAppState = mockAppState();
   sound = {
     setSubscriptionDuration: jest.fn(),
@@ -73,5 +85,36 @@ test('an unreachable file fails the start', async () => {
 
   await expect(player.startPlayback(uri, options)).rejects.toMatchObject({
     code: 'failed',
+  });
+});
+
+describe('a prefetched voice note', () => {
+  function prefetchWithStatus(statusCode) {
+    downloadFile.mockReturnValue({promise: Promise.resolve({statusCode})});
+    return player.prefetch(`${uri}?signature=old`);
+  }
+
+  test('plays from the cache under a new signature', async () => {
+    await prefetchWithStatus(200);
+
+    await player.startPlayback(`${uri}?signature=new`, options);
+
+    expect(sound.startPlayer).toHaveBeenCalledWith(
+      'file:///cache/voice-notes/1.m4a',
+    );
+  });
+
+  test('is downloaded once', async () => {
+    await Promise.all([prefetchWithStatus(200), prefetchWithStatus(200)]);
+
+    expect(downloadFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('plays from its URL if the download was refused', async () => {
+    await prefetchWithStatus(403);
+
+    await player.startPlayback(uri, options);
+
+    expect(sound.startPlayer).toHaveBeenCalledWith(uri);
   });
 });

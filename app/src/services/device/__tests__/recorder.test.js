@@ -1,6 +1,6 @@
 import {createSound} from 'react-native-nitro-sound';
 import {createRecorder} from '../recorder';
-import {mockAppState} from './appState';
+import {mockAppState} from '../../../../__tests__/support/mockAppState';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',

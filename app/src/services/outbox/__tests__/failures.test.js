@@ -162,6 +162,23 @@ describe('scheduling', () => {
     expect(server.requests).toHaveLength(2);
   });
 
+  test('an upload that timed out gets longer on its next attempt', async () => {
+    const {outbox, server, storeFile} = await launchOutbox();
+    const respondAfter30Seconds = (commit, signal) =>
+      Promise.race([
+        faults.neverRespond(commit, signal),
+        new Promise(resolve => setTimeout(resolve, 30_000)).then(commit),
+      ]);
+    server.getFault = ({url}) => url === '/media' && respondAfter30Seconds;
+    await outbox.enqueue(createReportEntry({photos: [await storeFile()]}));
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    outbox.sendAll();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(server.writes).toHaveLength(1);
+  });
+
   test('reconnecting sends without waiting for the backoff', async () => {
     const {server, controls} = await launchScheduledItem(faults.loseRequest);
 
