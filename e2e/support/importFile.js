@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 
 /** Chooses a file with `content` on the open Import page. */
 export async function chooseFile(page, name, content) {
-  await page.getByLabel('Choose a file, or drop it here').setInputFiles({
+  await page.locator('input[type="file"]').setInputFiles({
     name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
