@@ -26,6 +26,11 @@ test.each([
   ['formatNumber', 1234567, '12,34,567'],
   ['formatPercent', 0.874, '87%'],
   ['formatPercent', undefined, '–'],
+  ['formatPercent', 0, '0%'],
+  ['formatPercent', 0.003, '<1%'],
+  ['formatPercent', 0.998, '>99%'],
+  ['formatPercent', 1, '100%'],
+  ['formatMonth', '2027-01-01', 'Jan 2027'],
   ['formatDuration', 51_600, '14 h 20 min'],
   ['formatDuration', 7199, '2 h'],
   ['formatRoundedDuration', 5, '1 min'],
@@ -35,4 +40,8 @@ test.each([
   ['formatDistance', 1240, '1.2 km'],
 ])('%s formats %s as %s', (name, value, expected) => {
   expect(formatters[name](value)).toBe(expected);
+});
+
+test('a percentage keeps its fraction digits, so that a column aligns', () => {
+  expect(formatters.formatPercent(0.04, 1)).toBe('4.0%');
 });

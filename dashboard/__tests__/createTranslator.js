@@ -14,12 +14,12 @@ export function readMessages(language) {
 }
 
 /** Returns an i18next `t` over the dashboard's English messages. */
-export function createTranslator() {
+export function createTranslator(namespace = 'common') {
   const i18n = createInstance();
   i18n.init({
     lng: 'en',
     resources: {en: readMessages('en')},
-    defaultNS: 'common',
+    defaultNS: namespace,
     interpolation: {escapeValue: false},
   });
   return i18n.t;

@@ -1,18 +1,8 @@
-import {createInstance} from 'i18next';
+import {listHeadlineFigures} from '../src/pages/analytics/describeSummary';
+import {createFormatters} from '../src/services/createFormatters';
+import {createTranslator} from './createTranslator';
 
-import analytics from '../../../languages/en/analytics.json';
-import common from '../../../languages/en/common.json';
-import {createFormatters} from '../../../services/createFormatters';
-import {listHeadlineFigures} from '../describeSummary';
-
-const i18n = createInstance();
-i18n.init({
-  lng: 'en',
-  resources: {en: {analytics, common}},
-  defaultNS: 'analytics',
-  initAsync: false,
-});
-const {t} = i18n;
+const t = createTranslator('analytics');
 const formatters = {
   t,
   ...createFormatters({t, language: 'en', timeZone: 'UTC'}),

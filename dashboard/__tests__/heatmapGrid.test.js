@@ -1,4 +1,8 @@
-import {buildSquares, getScale, levelColors} from '../heatmap/heatmapGrid';
+import {
+  buildSquares,
+  getScale,
+  levelColors,
+} from '../src/pages/analytics/heatmap/heatmapGrid';
 
 function createHeatmap(cells) {
   return {

@@ -25,6 +25,11 @@ test('a frozen list counts a new row instead of inserting it', () => {
   });
 });
 
+test('appendsNewRows puts a new row at the end of a frozen list', () => {
+  const actual = renderUpdate({rows: [third, second], appendsNewRows: true});
+  expect(actual.rows).toEqual([first, second, third]);
+});
+
 test('a frozen list keeps a removed row', () => {
   expect(renderUpdate({rows: [second]})).toMatchObject({
     rows: [first, second],

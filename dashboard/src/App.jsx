@@ -9,7 +9,12 @@ import {SignInPage} from './pages/signIn/SignInPage';
 import {pages} from './routes';
 import {createQueryClient} from './services/createQueryClient';
 import {storedToken} from './services/storedValues';
-import {CrashPage, NotFoundPage, StartPage} from './shell/FallbackPages';
+import {
+  CrashPage,
+  LoadingPage,
+  NotFoundPage,
+  StartPage,
+} from './shell/FallbackPages';
 import {LiveProvider} from './shell/LiveProvider';
 import {SessionProvider} from './shell/SessionProvider';
 import {Shell} from './shell/Shell';
@@ -25,7 +30,7 @@ const router = createBrowserRouter(
           path: page.path,
           handle: page,
           lazy: {Component: page.load},
-          HydrateFallback: () => null,
+          HydrateFallback: LoadingPage,
           ErrorBoundary: CrashPage,
         })),
         {path: '*', Component: NotFoundPage},

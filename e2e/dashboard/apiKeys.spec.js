@@ -1,7 +1,7 @@
-import {expect, test} from '../support/fixtures';
+import {expect, test} from '../support/dashboardFixtures';
 
-async function issueKey({city, openDashboard}) {
-  const dashboard = await openDashboard('/api-keys', {token: city.admin.token});
+async function issueKey({city, openAsAdmin}) {
+  const dashboard = await openAsAdmin('/api-keys');
   const {page, dialog} = dashboard;
   const name = `${city.zone.name} call center`;
   const discoveryUrl = await page.getByLabel('Open311 address').inputValue();
@@ -18,14 +18,14 @@ async function issueKey({city, openDashboard}) {
   return {dashboard, name, key, getOpen311Status};
 }
 
-test('an issued key opens Open311', async ({city, openDashboard}) => {
-  const {getOpen311Status} = await issueKey({city, openDashboard});
+test('an issued key opens Open311', async ({city, openAsAdmin}) => {
+  const {getOpen311Status} = await issueKey({city, openAsAdmin});
 
   expect(await getOpen311Status()).toBe(200);
 });
 
-test('copies an issued key', async ({city, openDashboard}) => {
-  const {dashboard, key} = await issueKey({city, openDashboard});
+test('copies an issued key', async ({city, openAsAdmin}) => {
+  const {dashboard, key} = await issueKey({city, openAsAdmin});
   await dashboard.page
     .context()
     .grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -40,10 +40,10 @@ test('copies an issued key', async ({city, openDashboard}) => {
   ).toBe(key);
 });
 
-test('a revoked key stops working', async ({city, openDashboard}) => {
+test('a revoked key stops working', async ({city, openAsAdmin}) => {
   const {dashboard, name, getOpen311Status} = await issueKey({
     city,
-    openDashboard,
+    openAsAdmin,
   });
   await dashboard.dialog.getByRole('button', {name: 'Done'}).click();
 
@@ -54,8 +54,8 @@ test('a revoked key stops working', async ({city, openDashboard}) => {
   expect(await getOpen311Status()).toBe(403);
 });
 
-test('has no axe violations', async ({city, openDashboard}) => {
-  const {dashboard} = await issueKey({city, openDashboard});
+test('has no axe violations', async ({city, openAsAdmin}) => {
+  const {dashboard} = await issueKey({city, openAsAdmin});
   await dashboard.expectNoAxeViolations();
 
   await dashboard.dialog.getByRole('button', {name: 'Done'}).click();

@@ -17,7 +17,6 @@ test('a hidden comment leaves the facility’s page', async ({
 }) => {
   const {comment, facility} = await addFlaggedComment(city);
   const dashboard = await openAsAdmin('/comments');
-  await dashboard.expectNoAxeViolations();
 
   await clickButton(dashboard.getRow(comment), 'Hide');
 

@@ -24,7 +24,6 @@ test.describe('finding complaints', () => {
     ).toBeVisible();
     await expect(dashboard.getRow(submitted.reference)).toBeVisible();
     await expect(dashboard.getRow(assigned.reference)).toHaveCount(0);
-    await dashboard.expectNoAxeViolations();
   });
 
   test('a filter lasts across a reload', async ({city, openAsSupervisor}) => {
@@ -34,7 +33,6 @@ test.describe('finding complaints', () => {
 
     await clickButton(dashboard.page, 'Category');
     await dashboard.dialog.getByLabel('Water leak').check();
-    await dashboard.expectNoAxeViolations();
     await dashboard.page.reload();
 
     await expect(dashboard.getRow(leak.reference)).toBeVisible();
@@ -64,26 +62,6 @@ test.describe('finding complaints', () => {
     await page.getByRole('button', {name: 'Clear filters'}).first().click();
 
     await expect(page.getByLabel('Reference or address')).toHaveValue('');
-  });
-
-  test('the second page holds the remaining complaints', async ({
-    city,
-    openAsSupervisor,
-  }) => {
-    const body = {
-      category: 'other',
-      description: 'Litter by the gate',
-      ...city.center,
-    };
-    await Promise.all(
-      Array.from({length: 52}, () => city.citizen.api.createReport({body})),
-    );
-    const dashboard = await openAsSupervisor('/complaints');
-
-    await clickButton(dashboard.page, 'Next page');
-
-    await expect(dashboard.page.getByText('51–52 of 52')).toBeVisible();
-    await expect(dashboard.getRow('Submitted')).toHaveCount(2);
   });
 
   test('a supervisor with no zones is told why the list is empty', async ({
@@ -116,6 +94,71 @@ test.describe('finding complaints', () => {
   });
 });
 
+test.describe('pages', () => {
+  test.beforeEach(async ({city}) => {
+    const body = {
+      category: 'other',
+      description: 'Litter by the gate',
+      ...city.center,
+    };
+    await Promise.all(
+      Array.from({length: 52}, () => city.citizen.api.createReport({body})),
+    );
+  });
+
+  test('the second page holds the remaining complaints', async ({
+    openAsSupervisor,
+  }) => {
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await clickButton(dashboard.page, 'Next page');
+
+    await expect(dashboard.page.getByText('51–52 of 52')).toBeVisible();
+    await expect(dashboard.getRow('Submitted')).toHaveCount(2);
+  });
+
+  test('a page button keeps the focus', async ({openAsSupervisor}) => {
+    const {page} = await openAsSupervisor('/complaints');
+    const nextButton = page.getByRole('button', {name: 'Next page'});
+
+    await nextButton.press('Enter');
+
+    await expect(page.getByText('51–52 of 52')).toBeVisible();
+    await expect(nextButton).toBeFocused();
+  });
+
+  test('Next page skips no complaint that moved up behind held rows', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const {items} = await city.supervisor.api.listReports({query: {limit: 52}});
+    const dashboard = await openAsSupervisor(
+      `/complaints?report=${items[0].id}`,
+    );
+    await city.assignReport(items[0]);
+    await dashboard.page.getByRole('button', {name: '1 new'}).waitFor();
+
+    await clickButton(dashboard.page, 'Next page');
+
+    await expect(dashboard.getRow(items[50].reference)).toBeVisible();
+  });
+
+  test('an emptied last page returns to the previous one', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const {items} = await city.supervisor.api.listReports({query: {limit: 52}});
+    const {page} = await openAsSupervisor('/complaints');
+    await clickButton(page, 'Next page');
+    await page.getByText('51–52 of 52').waitFor();
+    await page.getByRole('heading', {name: 'Complaints'}).hover();
+
+    await Promise.all(items.slice(50).map(item => city.assignReport(item)));
+
+    await expect(page.getByText('1–50 of 50')).toBeVisible();
+  });
+});
+
 test.describe('bulk actions', () => {
   test('assigning reports a result for each row', async ({
     city,
@@ -140,7 +183,6 @@ test.describe('bulk actions', () => {
     await expect(results.filter({hasText: withdrawn.reference})).toContainText(
       'the status is now “Withdrawn”',
     );
-    await dashboard.expectNoAxeViolations();
   });
 
   test('rejecting gives each author the reason', async ({

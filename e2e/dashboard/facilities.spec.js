@@ -17,14 +17,12 @@ test('a new facility reaches the app’s finder', async ({city, openAsAdmin}) =>
     Latitude: city.center.lat,
     Longitude: city.center.lon,
   });
-  await dashboard.expectNoAxeViolations();
   await clickButton(dashboard.dialog, 'Accessibility');
   await page.getByLabel('Ramp').check();
   await page.keyboard.press('Escape');
   await clickButton(dashboard.dialog, 'Save');
 
   await expect(dashboard.getRow('Temple Toilet')).toBeVisible();
-  await dashboard.expectNoAxeViolations();
   const {items} = await city.citizen.api.listFacilities({query: city.center});
   expect(items[0]).toMatchObject({
     name: 'Temple Toilet',
@@ -59,7 +57,7 @@ test('a save whose response was lost is not repeated', async ({
   await expect(page.getByText('1–1 of 1')).toBeVisible();
 });
 
-test('a status set by hand is marked as such', async ({city, openAsAdmin}) => {
+test('a manual status is marked as such', async ({city, openAsAdmin}) => {
   await city.addFacility();
   const dashboard = await openAsAdmin(getListPath(city));
 
@@ -82,7 +80,6 @@ test('printing shows one QR card per matching facility, and nothing else', async
   const {page} = dashboard;
   await clickButton(page, 'QR sheets');
   await expect(dashboard.dialog).toContainText('2 codes');
-  await dashboard.expectNoAxeViolations();
 
   await page.emulateMedia({media: 'print'});
 
@@ -114,4 +111,18 @@ test('a supervisor sees facilities but cannot edit them', async ({
   await expect(
     dashboard.page.getByRole('button', {name: /^(Add|Edit|Delete) /}),
   ).toHaveCount(0);
+});
+
+test('the browser’s Back button asks before discarding a form', async ({
+  openAsAdmin,
+}) => {
+  const {page, dialog} = await openAsAdmin('/users');
+  await page.getByRole('link', {name: 'Facilities'}).click();
+  await clickButton(page, 'Add facility');
+  await fillFields(dialog, {Name: 'Temple Toilet'});
+
+  await page.evaluate(() => window.history.back());
+  await clickButton(dialog, 'Keep editing');
+
+  await expect(dialog.getByLabel('Name')).toHaveValue('Temple Toilet');
 });

@@ -1,8 +1,8 @@
-import {expect, test} from '../support/fixtures';
+import {expect, test} from '../support/dashboardFixtures';
 
 const smsNumber = '+919845012345';
 
-async function openWithCenter({city, openDashboard}) {
+async function openWithCenter({city, openAsAdmin}) {
   const center = await city.admin.api.createHelpCenter({
     body: {
       name: `${city.zone.name} Desk`,
@@ -11,9 +11,7 @@ async function openWithCenter({city, openDashboard}) {
       ...city.center,
     },
   });
-  const dashboard = await openDashboard('/help-centers', {
-    token: city.admin.token,
-  });
+  const dashboard = await openAsAdmin('/help-centers');
   const clickAction = name =>
     dashboard.getRow(center.name).getByRole('button', {name}).click();
   return {center, dashboard, clickAction};
@@ -21,11 +19,9 @@ async function openWithCenter({city, openDashboard}) {
 
 test('adds a help center with its number as typed', async ({
   city,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const dashboard = await openDashboard('/help-centers', {
-    token: city.admin.token,
-  });
+  const dashboard = await openAsAdmin('/help-centers');
   const {page, dialog} = dashboard;
 
   await page.getByRole('button', {name: 'Add help center'}).click();
@@ -41,9 +37,9 @@ test('adds a help center with its number as typed', async ({
 
 test('shows an invalid SMS number beside its field', async ({
   city,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const {dashboard, clickAction} = await openWithCenter({city, openDashboard});
+  const {dashboard, clickAction} = await openWithCenter({city, openAsAdmin});
 
   await clickAction(/^Edit/);
   await dashboard.dialog.getByLabel('SMS number').fill('98450');
@@ -54,10 +50,10 @@ test('shows an invalid SMS number beside its field', async ({
   ).toHaveAccessibleDescription(/isn’t valid/);
 });
 
-test('sends a test SMS', async ({city, server, openDashboard}) => {
+test('sends a test SMS', async ({city, server, openAsAdmin}) => {
   const {center, dashboard, clickAction} = await openWithCenter({
     city,
-    openDashboard,
+    openAsAdmin,
   });
 
   await clickAction(/^Send a test SMS/);
@@ -71,9 +67,9 @@ test('sends a test SMS', async ({city, server, openDashboard}) => {
 test('says when the gateway refuses a test SMS', async ({
   city,
   server,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const {dashboard, clickAction} = await openWithCenter({city, openDashboard});
+  const {dashboard, clickAction} = await openWithCenter({city, openAsAdmin});
   await server.setSmsFailing(true);
 
   await clickAction(/^Send a test SMS/);
@@ -84,8 +80,8 @@ test('says when the gateway refuses a test SMS', async ({
   );
 });
 
-test('has no axe violations', async ({city, openDashboard}) => {
-  const {dashboard, clickAction} = await openWithCenter({city, openDashboard});
+test('has no axe violations', async ({city, openAsAdmin}) => {
+  const {dashboard, clickAction} = await openWithCenter({city, openAsAdmin});
   await dashboard.expectNoAxeViolations();
 
   await clickAction(/^Edit/);

@@ -1,16 +1,15 @@
-import {expect, test} from '../support/fixtures';
+import {expect, test} from '../support/dashboardFixtures';
 import {
   buildFacilityFile,
   chooseFile,
   finishImport,
 } from '../support/importFile';
 
-async function openColumnsStep({city, openDashboard}) {
-  const {token, api} = city.admin;
-  const citation = await api.createCitation({
+async function openColumnsStep({city, openAsAdmin}) {
+  const citation = await city.admin.api.createCitation({
     body: {title: 'Toilet survey', issuer: 'City', publishedOn: '2026-04-01'},
   });
-  const dashboard = await openDashboard('/import?kind=facilities', {token});
+  const dashboard = await openAsAdmin('/import?kind=facilities');
   const {page} = dashboard;
   await chooseFile(page, 'toilets.csv', buildFacilityFile(city.center));
   await page.getByLabel('Type of facility').selectOption('toilet');
@@ -20,9 +19,9 @@ async function openColumnsStep({city, openDashboard}) {
 
 test('the preview names the problem of each row', async ({
   city,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const dashboard = await openColumnsStep({city, openDashboard});
+  const dashboard = await openColumnsStep({city, openAsAdmin});
 
   await dashboard.page.getByRole('button', {name: 'Check the rows'}).click();
 
@@ -35,8 +34,8 @@ test('the preview names the problem of each row', async ({
   );
 });
 
-test('imported facilities reach citizens', async ({city, openDashboard}) => {
-  const {page} = await openColumnsStep({city, openDashboard});
+test('imported facilities reach citizens', async ({city, openAsAdmin}) => {
+  const {page} = await openColumnsStep({city, openAsAdmin});
 
   await finishImport(page);
 
@@ -52,9 +51,9 @@ test('imported facilities reach citizens', async ({city, openDashboard}) => {
 
 test('a missing column is named beside its field', async ({
   city,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const {page} = await openColumnsStep({city, openDashboard});
+  const {page} = await openColumnsStep({city, openAsAdmin});
   await page.getByLabel('Longitude').selectOption('');
 
   await page.getByRole('button', {name: 'Check the rows'}).click();
@@ -64,11 +63,8 @@ test('a missing column is named beside its field', async ({
   );
 });
 
-test('a malformed file is refused with its line', async ({
-  city,
-  openDashboard,
-}) => {
-  const {page} = await openDashboard('/import', {token: city.admin.token});
+test('a malformed file is refused with its line', async ({openAsAdmin}) => {
+  const {page} = await openAsAdmin('/import');
 
   await chooseFile(page, 'wards.geojson', '{\n"type": "Feature",\n}');
 
@@ -77,8 +73,19 @@ test('a malformed file is refused with its line', async ({
   );
 });
 
-test('axe finds no violation in any step', async ({city, openDashboard}) => {
-  const dashboard = await openColumnsStep({city, openDashboard});
+test('a link to another kind starts a new import', async ({
+  city,
+  openAsAdmin,
+}) => {
+  const {page} = await openColumnsStep({city, openAsAdmin});
+
+  await page.getByRole('link', {name: 'Import'}).click();
+
+  await expect(page.getByRole('radio', {name: 'Zones'})).toBeChecked();
+});
+
+test('axe finds no violation in any step', async ({city, openAsAdmin}) => {
+  const dashboard = await openColumnsStep({city, openAsAdmin});
 
   await dashboard.expectNoAxeViolations();
   for (const [buttonName, expectedText] of [

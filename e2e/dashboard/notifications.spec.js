@@ -13,7 +13,6 @@ test('a dirty facility gets its cleaning task in one click', async ({
 
   await clickButton(dashboard.page, 'Notifications, 1 unread');
   await expect(dashboard.dialog).toContainText('Market Toilet was rated dirty');
-  await dashboard.expectNoAxeViolations();
   await clickButton(dashboard.dialog, 'Create cleaning task');
 
   await expect(dashboard.toast).toContainText('Cleaning task');

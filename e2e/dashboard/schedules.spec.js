@@ -1,4 +1,4 @@
-import {expect, test} from '../support/fixtures';
+import {expect, test} from '../support/dashboardFixtures';
 
 async function openSchedules({city, openDashboard}, query = '', language) {
   return openDashboard(`/schedules?zoneId=${city.zone.id}${query}`, {
@@ -77,6 +77,17 @@ test('adds a slot for certain weeks of the month', async ({
   ).toBeVisible();
 });
 
+test('asks for at least one weekday', async ({city, openDashboard}) => {
+  const dashboard = await openSchedules({city, openDashboard});
+  await startNewSlot(dashboard, city);
+
+  await save(dashboard);
+
+  await expect(dashboard.dialog.getByRole('alert')).toHaveText(
+    'Choose at least one.',
+  );
+});
+
 test('changes a slot to every other week', async ({city, openDashboard}) => {
   await addSlotForTomorrow(city);
   const dashboard = await openSchedules({city, openDashboard});
@@ -102,6 +113,18 @@ test('shows an end date before the start beside its field', async ({
   await expect(
     dashboard.dialog.getByLabel('End date'),
   ).toHaveAccessibleDescription('This can’t be before the start.');
+});
+
+test('refuses a half-typed optional date', async ({city, openDashboard}) => {
+  await addSlotForTomorrow(city);
+  const dashboard = await openSchedules({city, openDashboard});
+  const endDate = dashboard.dialog.getByLabel('End date');
+
+  await dashboard.page.getByRole('button', {name: /^Edit/}).click();
+  await endDate.pressSequentially('03');
+  await save(dashboard);
+
+  await expect(endDate).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('deletes a slot', async ({city, openDashboard}) => {

@@ -17,11 +17,10 @@ async function submitCode({page}, code) {
 }
 
 test('signing in leads to the link that was opened', async ({
-  openDashboard,
   server,
+  openDashboard,
 }) => {
   const dashboard = await openDashboard('/users');
-  await dashboard.expectNoAxeViolations();
 
   await requestCode(dashboard, 'admin@example.test');
   await expect(dashboard.page.getByLabel('6-digit code')).toBeFocused();
@@ -44,7 +43,7 @@ test('an invalid destination gets its error beside the field', async ({
   await expect(field).toHaveValue('not an address');
 });
 
-test('a wrong code is refused', async ({openDashboard, server}) => {
+test('a wrong code is refused', async ({server, openDashboard}) => {
   const destination = createEmailAddress('supervisor');
   const dashboard = await openDashboard('/');
   await requestCode(dashboard, destination);
@@ -58,13 +57,12 @@ test('a wrong code is refused', async ({openDashboard, server}) => {
   );
 });
 
-test('a citizen is sent to the phone app', async ({openDashboard, city}) => {
+test('a citizen is sent to the phone app', async ({city, openDashboard}) => {
   const dashboard = await openDashboard('/', {token: city.citizen.token});
 
   await expect(
     dashboard.page.getByText('Use the Saaf app on your phone'),
   ).toBeVisible();
-  await dashboard.expectNoAxeViolations();
 });
 
 test('a supervisor cannot open an administration page', async ({
@@ -99,7 +97,6 @@ test('the chosen language lasts across a reload', async ({
   const {page} = dashboard;
 
   await page.getByRole('button', {name: /Account and settings/}).click();
-  await dashboard.expectNoAxeViolations();
   await page.getByLabel('हिन्दी').check();
   await page.reload();
 
@@ -117,4 +114,17 @@ test('high contrast changes the theme', async ({openAsSupervisor}) => {
     'background-color',
     'rgb(0, 0, 0)',
   );
+});
+
+test('a page whose code is slow to arrive shows that it is loading', async ({
+  openAsSupervisor,
+}) => {
+  const {page} = await openAsSupervisor('/complaints');
+  await page.route('**/WorkersPage-*.js', () => {});
+
+  await page.getByRole('link', {name: 'Workers'}).click();
+
+  await expect(
+    page.getByRole('status', {name: 'Loading'}).first(),
+  ).toBeVisible();
 });

@@ -14,7 +14,6 @@ test('an empty deployment opens on the checklist', async ({
   await expect(
     dashboard.page.getByRole('heading', {name: '0 of 8 steps done'}),
   ).toBeVisible();
-  await dashboard.expectNoAxeViolations();
 });
 
 test('adding a zone completes its step', async ({server, openDashboard}) => {

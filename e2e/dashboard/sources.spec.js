@@ -1,6 +1,6 @@
-import {expect, test} from '../support/fixtures';
+import {expect, test} from '../support/dashboardFixtures';
 
-async function openWithSource({city, openDashboard}, reference) {
+async function openWithSource({city, openAsAdmin}, reference) {
   const source = await city.admin.api.createCitation({
     body: {
       title: `${city.zone.name} survey`,
@@ -9,12 +9,12 @@ async function openWithSource({city, openDashboard}, reference) {
       reference,
     },
   });
-  const dashboard = await openDashboard('/sources', {token: city.admin.token});
+  const dashboard = await openAsAdmin('/sources');
   return {source, dashboard, row: dashboard.getRow(source.title)};
 }
 
-test('adds a source', async ({city, openDashboard}) => {
-  const dashboard = await openDashboard('/sources', {token: city.admin.token});
+test('adds a source', async ({openAsAdmin}) => {
+  const dashboard = await openAsAdmin('/sources');
   const {page, dialog} = dashboard;
 
   await page.getByRole('button', {name: 'Add source'}).click();
@@ -28,19 +28,16 @@ test('adds a source', async ({city, openDashboard}) => {
   );
 });
 
-test('links a reference that is a web address', async ({
-  city,
-  openDashboard,
-}) => {
+test('links a reference that is a web address', async ({city, openAsAdmin}) => {
   const reference = 'https://example.org/survey.pdf';
 
-  const {row} = await openWithSource({city, openDashboard}, reference);
+  const {row} = await openWithSource({city, openAsAdmin}, reference);
 
   await expect(row.getByRole('link')).toHaveAttribute('href', reference);
 });
 
-test('shows any other reference as text', async ({city, openDashboard}) => {
-  const {row} = await openWithSource({city, openDashboard}, 'order:12/2025');
+test('shows any other reference as text', async ({city, openAsAdmin}) => {
+  const {row} = await openWithSource({city, openAsAdmin}, 'order:12/2025');
 
   await expect(row).toContainText('order:12/2025');
   await expect(row.getByRole('link')).toHaveCount(0);
@@ -48,9 +45,9 @@ test('shows any other reference as text', async ({city, openDashboard}) => {
 
 test('names what still cites a source that can’t be deleted', async ({
   city,
-  openDashboard,
+  openAsAdmin,
 }) => {
-  const {source, dashboard, row} = await openWithSource({city, openDashboard});
+  const {source, dashboard, row} = await openWithSource({city, openAsAdmin});
   await city.addFacility({sourceId: source.id});
 
   await row.getByRole('button', {name: /^Delete/}).click();
@@ -59,9 +56,9 @@ test('names what still cites a source that can’t be deleted', async ({
   await expect(dashboard.dialog.getByRole('alert')).toContainText('1 facility');
 });
 
-test('has no axe violations', async ({city, openDashboard}) => {
+test('has no axe violations', async ({city, openAsAdmin}) => {
   const {dashboard, row} = await openWithSource(
-    {city, openDashboard},
+    {city, openAsAdmin},
     'https://example.org/',
   );
   await dashboard.expectNoAxeViolations();

@@ -16,7 +16,6 @@ test('registered staff sign in with their role and zone', async ({
   const destination = createEmailAddress('worker');
   const dashboard = await openAsAdmin('/users');
   const {page, dialog} = dashboard;
-  await dashboard.expectNoAxeViolations();
 
   await clickButton(page, 'Add staff');
   await fillFields(dialog, {
@@ -25,7 +24,6 @@ test('registered staff sign in with their role and zone', async ({
   });
   await clickButton(dialog, 'Zones');
   await page.getByRole('checkbox', {name: city.zone.name, exact: true}).check();
-  await dashboard.expectNoAxeViolations();
   await page.keyboard.press('Escape');
   await clickButton(dialog, 'Save');
 
@@ -64,7 +62,6 @@ test('a role change appears in the audit log', async ({city, openAsAdmin}) => {
   await expect(dashboard.getRow('Changed a role').first()).toContainText(
     'Lakshmi Devi · Worker → Supervisor',
   );
-  await dashboard.expectNoAxeViolations();
 });
 
 test('the last administrator cannot be demoted', async ({

@@ -11,7 +11,8 @@ import styles from './Button.module.css';
  * @param {'primary' | 'secondary' | 'danger' | 'text' | 'muted'} [props.variant]
  * @param {'medium' | 'large'} [props.size]
  * @param {import('react').ElementType} [props.icon]
- * @param {boolean} [props.isPending] Shows a spinner and ignores clicks, but keeps the focus.
+ * @param {boolean} [props.isInactive] Ignores clicks but, unlike `disabled`, keeps the focus.
+ * @param {boolean} [props.isPending] Shows a spinner, and makes the button inactive.
  * @param {string} [props.to]
  * @param {string} [props.className]
  * @param {import('react').ReactNode} [props.children]
@@ -22,6 +23,7 @@ export function Button({
   size = 'medium',
   icon,
   isPending = false,
+  isInactive = isPending,
   className,
   children,
   onClick,
@@ -32,9 +34,9 @@ export function Button({
   return (
     <Element
       type={elementProps.to ? undefined : 'button'}
-      aria-disabled={isPending || undefined}
+      aria-disabled={isInactive || undefined}
       className={clsx(styles.button, styles[variant], styles[size], className)}
-      onClick={isPending ? event => event.preventDefault() : onClick}
+      onClick={isInactive ? event => event.preventDefault() : onClick}
       {...elementProps}>
       {Icon && <Icon size={17} className={clsx(isPending && styles.spinner)} />}
       {children}
@@ -42,14 +44,26 @@ export function Button({
   );
 }
 
-/** A button that shows only `icon`; `label` is its accessible name and tooltip. */
-export function IconButton({icon: Icon, label, className, ...buttonProps}) {
+/**
+ * A button that shows only `icon`; `label` is its accessible name and tooltip.
+ * `isInactive` is as for Button.
+ */
+export function IconButton({
+  icon: Icon,
+  label,
+  isInactive = false,
+  className,
+  onClick,
+  ...buttonProps
+}) {
   return (
     <button
       type="button"
       aria-label={label}
       title={label}
+      aria-disabled={isInactive || undefined}
       className={clsx(styles.button, styles.iconOnly, className)}
+      onClick={isInactive ? undefined : onClick}
       {...buttonProps}>
       <Icon size={19} />
     </button>

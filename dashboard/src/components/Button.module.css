@@ -20,7 +20,8 @@
   filter: brightness(0.88);
 }
 
-.button:disabled {
+.button:disabled,
+.iconOnly[aria-disabled] {
   cursor: not-allowed;
   opacity: 0.5;
 }
@@ -76,7 +77,10 @@
   padding: 0;
 }
 
-:is(.secondary, .text, .muted, .iconOnly):hover:not(:disabled) {
+:is(.secondary, .text, .muted, .iconOnly):hover:not(
+    :disabled,
+    [aria-disabled]
+  ) {
   background: var(--color-surface-raised);
 }
 

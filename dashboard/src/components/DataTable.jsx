@@ -94,6 +94,7 @@ function SkeletonRows({columns}) {
  * @param {(row: any) => object} [props.getRowProps] Attributes of the row; `aria-current` highlights it.
  * @param {import('react').ReactNode} [props.emptyState]
  * @param {import('react').ReactNode} [props.footer]
+ * @param {number} [props.scrollKey] A change scrolls back to the first row.
  */
 export function DataTable({
   label,
@@ -103,6 +104,7 @@ export function DataTable({
   getRowProps,
   emptyState,
   footer,
+  scrollKey,
 }) {
   const {t} = useTranslation();
   const captionId = useId();
@@ -119,6 +121,7 @@ export function DataTable({
   return (
     <div className={styles.frame}>
       <div
+        key={scrollKey}
         role="region"
         aria-labelledby={captionId}
         tabIndex={0}

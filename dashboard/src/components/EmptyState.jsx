@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {CloudAlert, Inbox, RotateCw} from 'lucide-react';
+import {CloudAlert, Inbox, RotateCw, SearchX} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 
 import {translateError} from '../services/errorMessages';
@@ -24,6 +24,19 @@ export function EmptyState({
       {description && <MutedText as="p">{description}</MutedText>}
       {action && <div className={styles.action}>{action}</div>}
     </div>
+  );
+}
+
+/** Says that the filters match nothing, and offers to clear them. */
+export function NoMatchesState({onClear}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('noMatches')}
+      description={t('records.noMatchesDescription')}
+      action={<Button onClick={onClear}>{t('clearFilters')}</Button>}
+    />
   );
 }
 

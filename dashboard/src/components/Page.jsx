@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {usePageTitle} from '../hooks/usePageTitle';
 import {MutedText, Row, Stack} from './Layout';
 import styles from './Page.module.css';
 
@@ -8,7 +9,7 @@ import styles from './Page.module.css';
  * optional drawer beside it.
  *
  * @param {object} props
- * @param {string} props.title
+ * @param {string} [props.title] The page's name in the sidebar by default.
  * @param {import('react').ReactNode} [props.badge] Shown next to the title.
  * @param {string} [props.description]
  * @param {import('react').ReactNode} [props.actions] Shown at the end of the header.
@@ -17,13 +18,15 @@ import styles from './Page.module.css';
  */
 export function Page({title, badge, description, actions, drawer, children}) {
   const {t} = useTranslation();
+  const pageTitle = usePageTitle();
+  const heading = title ?? pageTitle;
   return (
     <div className={styles.page}>
-      <title>{t('documentTitle', {title})}</title>
+      <title>{t('documentTitle', {title: heading})}</title>
       <Stack gap={12} className={styles.content}>
         <Row as="header" gap={12} isSpread>
           <Row gap={12}>
-            <h1>{title}</h1>
+            <h1>{heading}</h1>
             {badge}
           </Row>
           <Row>{actions}</Row>

@@ -13,6 +13,7 @@
 }
 
 .content > header {
+  flex: none;
   min-height: var(--control-height);
 }
 

@@ -13,11 +13,15 @@ function haveSameOrder(rows, otherRows) {
  *
  * @template {{id: string}} Row
  * @param {Row[] | undefined} latestRows
- * @param {{listKey: string, isFrozen: boolean}} options
+ * @param {{listKey: string, isFrozen: boolean, appendsNewRows?: boolean}} options
+ *   With `appendsNewRows`, a frozen list shows new rows at its end.
  * @returns {{rows?: Row[], removedIds: string[], newCount: number, showLatest: () => void}}
  *   `removedIds` are the visible rows that `latestRows` no longer holds.
  */
-export function useStableRows(latestRows, {listKey, isFrozen}) {
+export function useStableRows(
+  latestRows,
+  {listKey, isFrozen, appendsNewRows = false},
+) {
   const [snapshot, setSnapshot] = useState({listKey, rows: latestRows});
   const showLatest = () => setSnapshot({listKey, rows: latestRows});
 
@@ -37,10 +41,15 @@ export function useStableRows(latestRows, {listKey, isFrozen}) {
 
   const latestById = new Map(latestRows.map(row => [row.id, row]));
   const visibleIds = snapshot.rows.map(row => row.id);
+  const rows = snapshot.rows.map(row => latestById.get(row.id) ?? row);
+  const newRows = latestRows.filter(row => !visibleIds.includes(row.id));
+  if (appendsNewRows && newRows.length > 0) {
+    setSnapshot({listKey, rows: [...rows, ...newRows]});
+  }
   return {
-    rows: snapshot.rows.map(row => latestById.get(row.id) ?? row),
+    rows,
     removedIds: visibleIds.filter(id => !latestById.has(id)),
-    newCount: latestRows.filter(row => !visibleIds.includes(row.id)).length,
+    newCount: newRows.length,
     showLatest,
   };
 }

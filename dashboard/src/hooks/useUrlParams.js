@@ -24,3 +24,18 @@ export function useUrlParams() {
 
   return [searchParams, updateParams];
 }
+
+/**
+ * Returns the URL parameter `name` if it is one of `values`, else the first of
+ * `values`; and a function that sets it.
+ *
+ * @returns {[string, (value: string) => void]}
+ */
+export function useUrlChoice(name, values) {
+  const [params, updateParams] = useUrlParams();
+  const value = params.get(name);
+  return [
+    values.includes(value) ? value : values[0],
+    nextValue => updateParams({[name]: nextValue}),
+  ];
+}

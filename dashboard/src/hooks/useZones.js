@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {fetchAllItems} from '../services/fetchAllItems';
+import {getBounds} from '../utils/geometry';
 import {useApi, useApiQuery} from './useApi';
 
 const maxAreaLabelCount = 2000;
@@ -26,10 +27,10 @@ export function useZoneOptions() {
   return useZones().map(zone => ({value: zone.id, label: zone.name}));
 }
 
-/** Returns the user's zones as GeoJSON features with `id` and `name`. */
+/** Returns the user's zones as GeoJSON features with `id` and `name`, and their query. */
 export function useZoneOutlines() {
-  const outlines = useApiQuery('listZoneOutlines', {}, referenceDataOptions);
-  return outlines.data ?? noOutlines;
+  const query = useApiQuery('listZoneOutlines', {}, referenceDataOptions);
+  return {outlines: query.data ?? noOutlines, query};
 }
 
 /** Returns the areas that maps label. */
@@ -42,4 +43,12 @@ export function useAreas() {
     ...referenceDataOptions,
   });
   return areas.data ?? noItems;
+}
+
+/** Returns the bounds of the user's zones and of `points`, which may lie outside them. */
+export function useCityBounds(points) {
+  return getBounds([
+    ...useZones().flatMap(({bounds}) => [bounds.slice(0, 2), bounds.slice(2)]),
+    ...points.map(({lat, lon}) => [lon, lat]),
+  ]);
 }

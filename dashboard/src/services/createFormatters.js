@@ -51,15 +51,34 @@ export function createFormatters({t, language, timeZone}) {
       : t('common:units.days', {days: Math.round(hours / hoursPerDay)});
   });
 
+  const formatPercent = acceptMissingValue((fraction, fractionDigits = 0) => {
+    const format = value =>
+      value.toLocaleString(locale, {
+        style: 'percent',
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      });
+    const step = 10 ** -(fractionDigits + 2);
+    if (fraction > 0 && format(fraction) === format(0)) {
+      return `<${format(step)}`;
+    }
+    const roundsUpToWhole = fraction < 1 && format(fraction) === format(1);
+    return roundsUpToWhole ? `>${format(1 - step)}` : format(fraction);
+  });
+
   const dayOptions = {day: 'numeric', month: 'short'};
   const timeOptions = {hour: 'numeric', minute: '2-digit'};
 
   return {
+    language,
     timeZone,
     /** Today's date in the deployment's time zone, as 'YYYY-MM-DD'. */
     getToday: () => formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd'),
     /** "11 Jan 2027" */
     formatDate: createDateFormatter({...dayOptions, year: 'numeric'}),
+    /** "Jan 2027" */
+    formatMonth: createDateFormatter({month: 'short', year: 'numeric'}),
+
     /** "11 Jan" */
     formatDay: createDateFormatter(dayOptions),
     /** "2:05 pm" */
@@ -71,13 +90,12 @@ export function createFormatters({t, language, timeZone}) {
     /** "10,000+" when the second argument says that the count is capped. */
     formatCount: (count, isCapped) =>
       `${formatNumber(count)}${isCapped ? '+' : ''}`,
-    /** "87%" for 0.87; the second argument is the number of fraction digits. */
-    formatPercent: acceptMissingValue((fraction, maximumFractionDigits = 0) =>
-      fraction.toLocaleString(locale, {
-        style: 'percent',
-        maximumFractionDigits,
-      }),
-    ),
+    /**
+     * "87%" for 0.87; the second argument is the number of fraction digits.
+     * Only exactly 0 and 1 read as 0% and 100%; values near them get a bound.
+     */
+    formatPercent,
+
     /** "14 h 20 min" for a number of seconds. */
     formatDuration: acceptMissingValue(seconds => {
       const totalMinutes = Math.round(seconds / secondsPerMinute);

@@ -4,16 +4,29 @@ import {Navigate} from 'react-router';
 
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
+import {Stack} from '../components/Layout';
 import {Page} from '../components/Page';
+import {Skeleton} from '../components/Skeleton';
 import {useApiQuery} from '../hooks/useApi';
 import {useSession} from '../hooks/useSession';
+import styles from './Shell.module.css';
+
+/** Shown while a page's code is loading. */
+export function LoadingPage() {
+  return (
+    <Stack className={styles.loadingPage}>
+      <Skeleton height={36} width={220} />
+      <Skeleton height={56} count={6} />
+    </Stack>
+  );
+}
 
 /** Opens Complaints, or the set-up checklist while the deployment has no zone. */
 export function StartPage() {
   const {isAdmin} = useSession();
   const zones = useApiQuery('listZones');
   if (zones.isPending) {
-    return null;
+    return <LoadingPage />;
   }
   const needsSetup = isAdmin && zones.data?.items.length === 0;
   return <Navigate to={needsSetup ? '/setup' : '/complaints'} replace />;
@@ -23,7 +36,7 @@ export function StartPage() {
 export function NotFoundPage() {
   const {t} = useTranslation('shell');
   return (
-    <Page title={t('appName')}>
+    <Page>
       <EmptyState
         icon={Compass}
         title={t('notFound.title')}
@@ -38,7 +51,7 @@ export function NotFoundPage() {
 export function CrashPage() {
   const {t} = useTranslation('shell');
   return (
-    <Page title={t('appName')}>
+    <Page>
       <EmptyState
         isError
         icon={TriangleAlert}

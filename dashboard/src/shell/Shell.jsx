@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Outlet, useMatches} from 'react-router';
+import {Outlet, useMatches, useNavigation} from 'react-router';
 
 import {Row} from '../components/Layout';
 import {Logo} from '../components/Logo';
 import {useSession} from '../hooks/useSession';
 import {AccountMenu} from './AccountMenu';
 import {AlertAlarm} from './AlertAlarm';
-import {NotFoundPage} from './FallbackPages';
+import {LoadingPage, NotFoundPage} from './FallbackPages';
 import {Navigation} from './Navigation';
 import {Notifications} from './Notifications';
 import styles from './Shell.module.css';
@@ -16,6 +16,9 @@ export function Shell() {
   const {t} = useTranslation('shell');
   const {isAdmin} = useSession();
   const isAdminOnly = useMatches().some(match => match.handle?.isAdminOnly);
+
+  const isLoadingPage = useNavigation().state === 'loading';
+  const page = isAdminOnly && !isAdmin ? <NotFoundPage /> : <Outlet />;
 
   return (
     <div className={styles.shell}>
@@ -32,7 +35,7 @@ export function Shell() {
       </header>
       <main id="content" tabIndex={-1} className={styles.main}>
         <AlertAlarm />
-        {isAdminOnly && !isAdmin ? <NotFoundPage /> : <Outlet />}
+        {isLoadingPage ? <LoadingPage /> : page}
       </main>
       <footer className={styles.disclaimer}>{t('disclaimer')}</footer>
     </div>

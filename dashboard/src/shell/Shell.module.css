@@ -14,6 +14,10 @@
   background: var(--color-surface);
 }
 
+.loadingPage {
+  padding: 20px 24px;
+}
+
 .main {
   display: flex;
   flex-direction: column;

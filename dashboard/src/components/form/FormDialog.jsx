@@ -9,6 +9,7 @@ import {ConfirmDialog} from '../ConfirmDialog';
 import {Dialog} from '../Dialog';
 import {Stack} from '../Layout';
 import {ErrorNotice} from '../Notice';
+import {useNavigationGuard} from './useNavigationGuard';
 
 /**
  * A dialog around FormField children. It closes when `onSubmit` resolves,
@@ -44,6 +45,7 @@ export function FormDialog({
 
   const requestClose = () =>
     isDirty ? setIsConfirmingDiscard(true) : onClose();
+  useNavigationGuard(isDirty, requestClose);
 
   return (
     <Dialog

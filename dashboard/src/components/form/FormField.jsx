@@ -1,9 +1,12 @@
+import {useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {translateFieldError} from '../../services/errorMessages';
 import {validateValue} from '../../utils/validateValue';
-import {TextField} from '../fields/TextField';
+import {NumberField, TextField} from '../fields/TextField';
+
+const typedFields = [TextField, NumberField];
 
 /**
  * Connects a field component to the surrounding form.
@@ -22,11 +25,23 @@ export function FormField({
   ...componentProps
 }) {
   const {t} = useTranslation();
+  const elementRef = useRef(null);
   const {field, fieldState} = useController({
     name,
     rules: {
       validate: value => {
-        const fieldError = validateValue(value, {...constraints, isOptional});
+        // A half-typed date or number has the same value as an empty field.
+        const fieldError = elementRef.current?.validity.badInput
+          ? {code: 'invalid'}
+          : validateValue(value, {...constraints, isOptional});
+        if (
+          fieldError?.code === 'required' &&
+          !typedFields.includes(Component)
+        ) {
+          return t(
+            Array.isArray(value) ? 'errors:chooseSome' : 'errors:chooseOne',
+          );
+        }
         return fieldError ? translateFieldError(t, fieldError) : true;
       },
     },
@@ -34,6 +49,10 @@ export function FormField({
   return (
     <Component
       {...field}
+      ref={element => {
+        elementRef.current = element;
+        field.ref(element);
+      }}
       isOptional={isOptional}
       error={fieldState.error?.message}
       {...componentProps}

@@ -35,7 +35,7 @@ export function MapMarker({
         draggable: Boolean(onMove),
       }),
   );
-  const reportPosition = useEffectEvent(() => {
+  const handleDragEnd = useEffectEvent(() => {
     const position = marker.getLngLat().wrap();
     onMove({lat: position.lat, lon: position.lng});
   });
@@ -48,7 +48,7 @@ export function MapMarker({
 
   useEffect(() => {
     marker.addTo(map);
-    const subscription = marker.on('dragend', () => reportPosition());
+    const subscription = marker.on('dragend', () => handleDragEnd());
     return () => {
       subscription.unsubscribe();
       marker.remove();

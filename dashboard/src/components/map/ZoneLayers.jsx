@@ -25,7 +25,7 @@ function createLabelLayer(colors, layout) {
   };
 }
 
-function PlaceLabels({outlines}) {
+function NameLabels({outlines}) {
   const {colors} = useTheme();
   const areas = useAreas();
   const areaPoints = useMemo(() => createPointCollection(areas), [areas]);
@@ -113,7 +113,7 @@ export function ZoneLayers({outlines, highlightedZoneIds, hasLabels}) {
           },
         ]}
       />
-      {hasLabels && <PlaceLabels outlines={outlines} />}
+      {hasLabels && <NameLabels outlines={outlines} />}
     </>
   );
 }

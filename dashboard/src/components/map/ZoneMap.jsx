@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useZoneOutlines} from '../../hooks/useZones';
 import {getPolygonBounds} from '../../utils/geometry';
+import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {createMap} from './createMap';
 import {MapContext} from './useMap';
@@ -39,11 +40,11 @@ export function ZoneMap({
 }) {
   const {t} = useTranslation();
   const {config} = useSession();
-  const outlines = useZoneOutlines();
+  const {outlines, query: outlinesQuery} = useZoneOutlines();
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
   const [isDrawn, setIsDrawn] = useState(false);
-const [isUnsupported, setIsUnsupported] = useState(false);
+  const [isUnsupported, setIsUnsupported] = useState(false);
 
   const startMap = useEffectEvent(() => {
     try {
@@ -66,8 +67,9 @@ const [isUnsupported, setIsUnsupported] = useState(false);
   useEffect(() => {
     const newMap = startMap();
     newMap?.once('style.load', () => setMap(newMap));
-    newMap?.once('idle', () => setIsDrawn(true));
-// Children clean up after this effect, and need a live map to do so.
+    newMap?.on('dataloading', () => setIsDrawn(false));
+    newMap?.on('idle', () => setIsDrawn(true));
+    // Children clean up after this effect, and need a live map to do so.
     return () => queueMicrotask(() => newMap?.remove());
   }, []);
 
@@ -86,10 +88,24 @@ const [isUnsupported, setIsUnsupported] = useState(false);
   }, [map, west, south, east, north, maxFitZoom]);
 
   return (
-    <div aria-busy={!isDrawn && !isUnsupported} className={styles.frame} style={height && {height, flex: 'none'}}>
+    <div
+      aria-busy={outlinesQuery.isPending || (!isDrawn && !isUnsupported)}
+      className={styles.frame}
+      style={height && {height, flex: 'none'}}>
       <div ref={containerRef} className={styles.map} hidden={isUnsupported} />
       {isUnsupported && (
         <EmptyState icon={MapPinOff} title={t('map.unsupported')} />
+      )}
+      {map && outlinesQuery.isLoadingError && (
+        <p className={styles.caption}>
+          {t('map.zonesFailed')}
+          <Button variant="text" onClick={() => outlinesQuery.refetch()}>
+            {t('retry')}
+          </Button>
+        </p>
+      )}
+      {map && outlinesQuery.isSuccess && west === undefined && (
+        <p className={styles.caption}>{t('map.noZones')}</p>
       )}
       {map && (
         <MapContext value={map}>

@@ -68,3 +68,18 @@
   background: var(--color-surface-raised);
   color: var(--color-text-primary);
 }
+
+.caption {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin: auto;
+  padding: 16px;
+  color: var(--color-text-secondary);
+  pointer-events: none;
+}
+
+.caption button {
+  pointer-events: auto;
+}

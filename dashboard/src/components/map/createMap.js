@@ -34,9 +34,9 @@ export function createMap({container, styleUrl, locale, hasScrollZoom}) {
 
   if (styleUrl) {
     // An unreachable style must not hide the zones.
-    const useBlankStyle = () => map.setStyle(blankStyle);
-    map.once('error', useBlankStyle);
-    map.once('style.load', () => map.off('error', useBlankStyle));
+    const applyBlankStyle = () => map.setStyle(blankStyle);
+    map.once('error', applyBlankStyle);
+    map.once('style.load', () => map.off('error', applyBlankStyle));
   }
   return map;
 }

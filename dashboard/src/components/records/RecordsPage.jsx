@@ -1,10 +1,10 @@
-import {Pencil, Plus, SearchX, Trash2, Upload} from 'lucide-react';
+import {Pencil, Plus, Trash2, Upload} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useSession} from '../../hooks/useSession';
 import {Button, IconButton} from '../Button';
-import {EmptyState} from '../EmptyState';
+import {EmptyState, NoMatchesState} from '../EmptyState';
 import {Row} from '../Layout';
 import {Page} from '../Page';
 import {PagedTable} from '../PagedTable';
@@ -15,8 +15,8 @@ import styles from './records.module.css';
  * The page that lists, adds, edits and deletes one kind of record. Only
  * administrators get the controls that write.
  *
- * Its text comes from `namespace`: `title`, `add`, `emptyTitle`,
- * `emptyDescription` and `deleteDescription`.
+ * Its text comes from `namespace`: `add`, `emptyTitle`, `emptyDescription`
+ * and `deleteDescription`.
  *
  * @param {object} props
  * @param {string} props.namespace
@@ -83,16 +83,7 @@ export function RecordsPage({
   };
 
   const emptyState = recordFilter?.isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('common:noMatches')}
-      description={t('common:records.noMatchesDescription')}
-      action={
-        <Button onClick={recordFilter.clearFilter}>
-          {t('common:clearFilters')}
-        </Button>
-      }
-    />
+    <NoMatchesState onClear={recordFilter.clearFilter} />
   ) : (
     <EmptyState
       icon={icon}
@@ -103,7 +94,6 @@ export function RecordsPage({
 
   return (
     <Page
-      title={t('title')}
       actions={
         <>
           {actions}
@@ -126,7 +116,6 @@ export function RecordsPage({
       <div className={styles.content}>
         <div className={styles.table}>
           <PagedTable
-            label={t('title')}
             pages={pages}
             columns={[...columns, actionsColumn]}
             getRowProps={getRowProps}

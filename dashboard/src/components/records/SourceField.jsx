@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {useApiQuery} from '../../hooks/useApi';
 import {SelectField} from '../fields/Select';
 import {FormField} from '../form/FormField';
+import {useSourceOptions} from './useSourceOptions';
 
 /** The form's `sourceId`: the citation that a record comes from. */
 export function SourceField() {
   const {t} = useTranslation();
-  const citations = useApiQuery('listCitations').data?.items ?? [];
+  const options = useSourceOptions();
   return (
     <FormField
       name="sourceId"
@@ -16,7 +16,7 @@ export function SourceField() {
       hint={t('records.sourceHint')}
       isOptional
       emptyLabel={t('none')}
-      options={citations.map(({id, title}) => ({value: id, label: title}))}
+      options={options}
     />
   );
 }

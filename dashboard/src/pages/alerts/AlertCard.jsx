@@ -91,8 +91,11 @@ function AlertFacts({alert}) {
   );
 }
 
-/** One alert: who, where, whether the help center was told, and Acknowledge. */
-export function AlertCard({alert, isSelected, onToggle}) {
+/**
+ * One alert: who, where, whether the help center was told, and Acknowledge.
+ * `isJustAcknowledged` keeps the layout of an open alert, without its action.
+ */
+export function AlertCard({alert, isSelected, isJustAcknowledged, onToggle}) {
   const {t} = useTranslation('alerts');
   const toast = useToast();
   const isOpen = !alert.acknowledgedAt;
@@ -107,7 +110,7 @@ export function AlertCard({alert, isSelected, onToggle}) {
       gap={12}
       className={clsx(
         styles.card,
-        isOpen && styles.open,
+        isOpen && !isJustAcknowledged && styles.open,
         isSelected && styles.selected,
       )}>
       <div className={styles.heading}>
@@ -131,11 +134,12 @@ export function AlertCard({alert, isSelected, onToggle}) {
       <Row>
         {isOpen && (
           <Button
-            variant="primary"
+            variant={isJustAcknowledged ? 'secondary' : 'primary'}
             icon={Check}
+            isInactive={isJustAcknowledged}
             isPending={acknowledgement.isPending}
             onClick={() => acknowledgement.mutate({path: {id: alert.id}})}>
-            {t('acknowledge')}
+            {t(isJustAcknowledged ? 'tabs.acknowledged' : 'acknowledge')}
           </Button>
         )}
         {alert.lat !== undefined && (

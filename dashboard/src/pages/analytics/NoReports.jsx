@@ -3,16 +3,23 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {useAnalyticsFilter} from './useAnalyticsFilter';
 
 /** The empty state of a filter that matches no report. */
 export function NoReports() {
   const {t} = useTranslation('analytics');
+  const {reportFilter, getLink} = useAnalyticsFilter();
+  const longestPeriod = {period: 'last365Days', from: null, to: null};
   return (
     <EmptyState
       icon={CalendarSearch}
       title={t('empty.title')}
       description={t('empty.description')}
-      action={<Button to="?period=last365Days">{t('empty.action')}</Button>}
+      action={
+        reportFilter.period !== longestPeriod.period && (
+          <Button to={getLink('', longestPeriod)}>{t('empty.action')}</Button>
+        )
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 const targetComplianceRate = 0.8;
 const poorComplianceRate = 0.7;
+const minNotableChange = 0.005;
 const secondsPerMinute = 60;
 
 /** Returns 'success', 'warning' or 'danger' for a compliance rate. */
@@ -16,10 +17,10 @@ function describeCountChange(metrics, {t, formatPercent}) {
     return t('change.noPrevious');
   }
   const change = metrics.summary.reportCount / previousCount - 1;
-  const amount = formatPercent(Math.abs(change));
+  const isSame = Math.abs(change) < minNotableChange;
   const direction = change > 0 ? 'more' : 'fewer';
-  return t(`change.${amount === formatPercent(0) ? 'same' : direction}`, {
-    amount,
+  return t(`change.${isSame ? 'same' : direction}`, {
+    amount: formatPercent(Math.abs(change)),
     count: metrics.previousDayCount,
   });
 }

@@ -32,7 +32,7 @@ function useKeyColumns(onRevoke) {
     },
     {
       id: 'status',
-      header: t('statusColumn'),
+      header: t('filter.status.label'),
       renderCell: ({revokedAt}) =>
         revokedAt ? (
           <Badge tone="muted" icon={Ban}>
@@ -89,7 +89,6 @@ export function ApiKeysPage() {
 
   return (
     <Page
-      title={t('title')}
       description={t('description')}
       actions={
         <Button
@@ -109,7 +108,6 @@ export function ApiKeysPage() {
         </Card>
       )}
       <PagedTable
-        label={t('title')}
         pages={toSinglePage(apiKeys)}
         columns={columns}
         emptyState={

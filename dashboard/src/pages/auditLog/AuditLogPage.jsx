@@ -54,7 +54,6 @@ export function AuditLogPage() {
 
   return (
     <Page
-      title={t('title')}
       description={t('description')}
       actions={
         <Select
@@ -65,7 +64,6 @@ export function AuditLogPage() {
         />
       }>
       <PagedTable
-        label={t('title')}
         pages={pages}
         columns={columns}
         emptyState={<EmptyState icon={ScrollText} title={t('emptyTitle')} />}

@@ -13,7 +13,7 @@ import {StarRating} from '../../components/StarRating';
 import {UserText} from '../../components/UserText';
 import {useFormatters} from '../../hooks/useFormatters';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {useUrlParams} from '../../hooks/useUrlParams';
+import {useUrlChoice} from '../../hooks/useUrlParams';
 import {createOptions} from '../../utils/createOptions';
 import {CommentActions} from './CommentActions';
 
@@ -39,9 +39,7 @@ function VisibilityBadge({comment: {isHidden, flagCount}}) {
 export function CommentsPage() {
   const {t} = useTranslation('comments');
   const {formatDateTime} = useFormatters();
-  const [params, updateParams] = useUrlParams();
-  const filter =
-    filterNames.find(name => name === params.get('filter')) ?? 'flagged';
+  const [filter, setFilter] = useUrlChoice('filter', filterNames);
   const pages = usePagedQuery('listComments', {filter});
 
   const columns = [
@@ -81,15 +79,14 @@ export function CommentsPage() {
   ];
 
   return (
-    <Page title={t('title')} description={t('description')}>
+    <Page description={t('description')}>
       <Chips
         label={t('filters.label')}
         options={createOptions(t, 'filters', filterNames)}
         value={filter}
-        onChange={name => updateParams({filter: name})}
+        onChange={setFilter}
       />
       <PagedTable
-        label={t('title')}
         pages={pages}
         columns={columns}
         emptyState={

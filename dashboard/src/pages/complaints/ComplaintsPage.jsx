@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {SearchInput} from '../../components/fields/SearchInput';
 import {LiveBadge} from '../../components/LiveBadge';
 import {Page} from '../../components/Page';
+import {useIsInUse} from '../../hooks/useIsInUse';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useUrlParams} from '../../hooks/useUrlParams';
 import {BulkActions} from './BulkActions';
@@ -28,7 +29,7 @@ export function ComplaintsPage() {
     {gcTime: 0},
   );
 
-  const [isTableInUse, setIsTableInUse] = useState(false);
+  const [isTableInUse, inUseHandlers] = useIsInUse();
   const [reportToReject, setReportToReject] = useState(null);
   const [selection, setSelection] = useState({ids: []});
   const selectedIds = selection.pageKey === pages.pageKey ? selection.ids : [];
@@ -46,7 +47,6 @@ export function ComplaintsPage() {
 
   return (
     <Page
-      title={t('title')}
       badge={<LiveBadge />}
       actions={
         <SearchInput
@@ -67,15 +67,15 @@ export function ComplaintsPage() {
       }>
       <ComplaintsToolbar complaintFilter={complaintFilter} list={list} />
       <ComplaintsTable
-        pages={pages}
+        pages={list.pages}
         rows={list.rows}
+        inUseHandlers={inUseHandlers}
         openReportId={openReportId}
         selectedIds={selectedIds}
         emptyState={<ComplaintsEmptyState complaintFilter={complaintFilter} />}
         onSelect={selectIds}
         onOpen={openReport}
         onReject={setReportToReject}
-        onInUseChange={setIsTableInUse}
       />
       <BulkActions
         reports={rows.filter(row => selectedIds.includes(row.id))}

@@ -56,10 +56,7 @@ function RowActions({report, onOpen, onReject}) {
   );
 }
 
-/**
- * The rows of complaints. `onInUseChange` reports whether the pointer is over
- * the table or the keyboard's focus is inside it.
- */
+/** The rows of complaints. `inUseHandlers` come from useIsInUse. */
 export function ComplaintsTable({
   pages,
   rows,
@@ -69,7 +66,7 @@ export function ComplaintsTable({
   onSelect,
   onOpen,
   onReject,
-  onInUseChange,
+  inUseHandlers,
 }) {
   const {t} = useTranslation('complaints');
   const isAllSelected =
@@ -166,18 +163,9 @@ export function ComplaintsTable({
     },
   });
 
-  const reportInUse = ({currentTarget}) =>
-    onInUseChange(currentTarget.matches(':hover, :has(:focus-visible)'));
-
   return (
-    <div
-      className={styles.tableArea}
-      onPointerEnter={reportInUse}
-      onPointerLeave={reportInUse}
-      onFocus={reportInUse}
-      onBlur={reportInUse}>
+    <div className={styles.tableArea} {...inUseHandlers}>
       <PagedTable
-        label={t('title')}
         pages={pages}
         rows={rows}
         columns={columns}

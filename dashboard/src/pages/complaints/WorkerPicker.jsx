@@ -53,7 +53,7 @@ export function WorkerPicker({
     label: worker.displayName || t('unnamedUser'),
     tag: getTag(worker),
     description: [
-      t(worker.isOnShift ? 'assign.onShift' : 'assign.offShift'),
+      t(worker.isOnShift ? 'shift.on' : 'shift.off'),
       t('assign.taskCount', {count: worker.activeTaskCount}),
       worker.distanceMeters !== undefined &&
         t('assign.distance', {distance: formatDistance(worker.distanceMeters)}),

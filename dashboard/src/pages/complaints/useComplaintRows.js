@@ -25,7 +25,15 @@ export function useComplaintRows(pages, isFrozen) {
     })),
   });
 
+  // Rows move up from the next page as others leave, and the cursor is past them.
+  const lastId = pages.query.data?.items.at(-1)?.id;
+  const hasUnseenLastRow =
+    Boolean(lastId) && !rows.some(row => row.id === lastId);
+
   return {
+    pages: hasUnseenLastRow
+      ? {...pages, hasNextPage: true, showNextPage: showLatest}
+      : pages,
     rows: rows?.map(
       row => removedReports[removedIds.indexOf(row.id)]?.data ?? row,
     ),

@@ -6,7 +6,7 @@ import {FormDialog} from '../../components/form/FormDialog';
 import {FormField} from '../../components/form/FormField';
 import {useApi} from '../../hooks/useApi';
 
-/** Sets a facility's cleanliness by hand; `unknown` returns it to its ratings. */
+/** Sets a facility's cleanliness manually; `unknown` returns it to its ratings. */
 export function ManualStatusDialog({facility, onClose}) {
   const {t} = useTranslation('facilities');
   const api = useApi();

@@ -3,21 +3,14 @@ import {useTranslation} from 'react-i18next';
 
 import {MapMarker} from '../../components/map/MapMarker';
 import {ZoneMap} from '../../components/map/ZoneMap';
-import {useZones} from '../../hooks/useZones';
-import {getBounds} from '../../utils/geometry';
+import {useCityBounds} from '../../hooks/useZones';
 
 /** The help centers over the whole city, so that gaps in coverage show. */
 export function HelpCenterMap({centers}) {
   const {t} = useTranslation('helpCenters');
-  const zoneCorners = useZones().flatMap(({bounds}) => [
-    bounds.slice(0, 2),
-    bounds.slice(2),
-  ]);
-  const centerPositions = centers.map(({lat, lon}) => [lon, lat]);
+  const bounds = useCityBounds(centers);
   return (
-    <ZoneMap
-      label={t('mapLabel')}
-      bounds={getBounds([...zoneCorners, ...centerPositions])}>
+    <ZoneMap label={t('mapLabel')} bounds={bounds}>
       {centers.map(({id, name, lat, lon}) => (
         <MapMarker key={id} lat={lat} lon={lon} label={name} icon={LifeBuoy} />
       ))}

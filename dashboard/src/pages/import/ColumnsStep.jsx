@@ -6,6 +6,7 @@ import {SelectField} from '../../components/fields/Select';
 import {Card, MutedText, Row, Stack} from '../../components/Layout';
 import {ErrorNotice, Notice} from '../../components/Notice';
 import {translateFieldError} from '../../services/errorMessages';
+import {createOptions} from '../../utils/createOptions';
 import styles from './Import.module.css';
 import {importKinds} from './importKinds';
 import {SourcePicker} from './SourcePicker';
@@ -16,11 +17,6 @@ function MappingFields({file, mapping, getError, onChange}) {
     value: index,
     label: name || t('unnamedColumn', {number: index + 1}),
   }));
-
-  function mapField(field, columnIndex) {
-    const nextMapping = {...mapping, [field]: columnIndex ?? undefined};
-    onChange(nextMapping);
-  }
 
   return (
     <div className={styles.mapping}>
@@ -33,7 +29,9 @@ function MappingFields({file, mapping, getError, onChange}) {
           emptyLabel={t('notInFile')}
           options={options}
           value={mapping[field] ?? null}
-          onChange={columnIndex => mapField(field, columnIndex)}
+          onChange={columnIndex =>
+            onChange({...mapping, [field]: columnIndex ?? undefined})
+          }
         />
       ))}
     </div>
@@ -50,7 +48,7 @@ export function ColumnsStep({flow}) {
   function getError(name) {
     const fieldError = preview.error?.fieldErrors[name];
     return fieldError?.code === 'required'
-      ? t('chooseOne')
+      ? t('errors:chooseOne')
       : fieldError && translateFieldError(t, fieldError);
   }
 
@@ -90,10 +88,7 @@ export function ColumnsStep({flow}) {
                 hint={t('facilityTypeHint')}
                 error={getError('facilityType')}
                 emptyLabel={t('choose')}
-                options={enums.FacilityType.map(value => ({
-                  value,
-                  label: t(`facilityType.${value}`),
-                }))}
+                options={createOptions(t, 'facilityType', enums.FacilityType)}
                 value={settings.facilityType}
                 onChange={value =>
                   updateSettings({facilityType: value ?? undefined})

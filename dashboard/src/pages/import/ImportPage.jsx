@@ -2,7 +2,7 @@ import {Check} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 
 import {Page} from '../../components/Page';
-import {useUrlParams} from '../../hooks/useUrlParams';
+import {useUrlChoice} from '../../hooks/useUrlParams';
 import {ColumnsStep} from './ColumnsStep';
 import {DoneStep} from './DoneStep';
 import {FileStep} from './FileStep';
@@ -40,24 +40,15 @@ function StepList({currentIndex}) {
 /** Imports a file of the kind that the URL's `kind` parameter names. */
 export function ImportPage() {
   const {t} = useTranslation('import');
-  const [searchParams, updateParams] = useUrlParams();
-  const requestedKind = searchParams.get('kind');
-  const kind = Object.hasOwn(importKinds, requestedKind)
-    ? requestedKind
-    : 'zones';
+  const [kind, setKind] = useUrlChoice('kind', Object.keys(importKinds));
   const flow = useImportFlow(kind);
   const Step = stepComponents[flow.stepName];
 
-  function changeKind(nextKind) {
-    flow.restart();
-    updateParams({kind: nextKind});
-  }
-
   return (
     <Page
-      title={flow.stepName === 'file' ? t('title') : t(`kinds.${kind}.title`)}
+      title={flow.stepName === 'file' ? undefined : t(`kinds.${kind}.title`)}
       actions={<StepList currentIndex={stepNames.indexOf(flow.stepName)} />}>
-      <Step flow={flow} onKindChange={changeKind} />
+      <Step flow={flow} onKindChange={setKind} />
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../components/Badge';
 
-const appearances = {
+const appearanceByOutcome = {
   created: {tone: 'success', icon: CirclePlus},
   updated: {tone: 'info', icon: RefreshCw},
   skipped: {tone: 'danger', icon: CircleX},
@@ -12,5 +12,7 @@ const appearances = {
 /** An ImportOutcome, in the color that the preview's map gives it. */
 export function OutcomeBadge({outcome}) {
   const {t} = useTranslation('import');
-  return <Badge {...appearances[outcome]}>{t(`outcomes.${outcome}`)}</Badge>;
+  return (
+    <Badge {...appearanceByOutcome[outcome]}>{t(`outcomes.${outcome}`)}</Badge>
+  );
 }

@@ -5,22 +5,22 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {SelectField} from '../../components/fields/Select';
 import {Row, Stack} from '../../components/Layout';
-import {useApiQuery} from '../../hooks/useApi';
+import {useSourceOptions} from '../../components/records/useSourceOptions';
 import {SourceForm} from '../sources/SourceForm';
 
 /** Chooses the citation of the imported records, or adds one. */
 export function SourcePicker({value, error, onChange}) {
   const {t} = useTranslation('import');
   const [isAdding, setIsAdding] = useState(false);
-  const citations = useApiQuery('listCitations').data?.items ?? [];
+  const options = useSourceOptions();
   return (
     <Stack gap={4}>
       <SelectField
-        label={t('sourceLabel')}
+        label={t('records.source')}
         hint={t('sourceHint')}
         error={error}
         emptyLabel={t('choose')}
-        options={citations.map(({id, title}) => ({value: id, label: title}))}
+        options={options}
         value={value}
         onChange={onChange}
       />

@@ -1,5 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffectEvent, useLayoutEffect, useState} from 'react';
 
 import {useApi} from '../../hooks/useApi';
 
@@ -48,6 +48,11 @@ export function useImportFlow(kind) {
     },
   });
 
+  const restart = () => [commit, preview, upload].forEach(step => step.reset());
+  // An upload belongs to one kind, and a link or Back can change `kind`.
+  const restartForKind = useEffectEvent(restart);
+  useLayoutEffect(() => restartForKind(), [kind]);
+
   const finishedCount = [upload, preview, commit].filter(
     mutation => mutation.isSuccess,
   ).length;
@@ -61,6 +66,6 @@ export function useImportFlow(kind) {
     settings,
     setSettings,
     returnToColumns: () => [commit, preview].forEach(step => step.reset()),
-    restart: () => [commit, preview, upload].forEach(step => step.reset()),
+    restart,
   };
 }

@@ -42,7 +42,7 @@ function SetupStep({step, number, count, isNext}) {
       <Row>
         {isDone && <Badge tone="success">{t('addedCount', {count})}</Badge>}
         <Button variant="text" to={step.path}>
-          {t(isDone ? 'view' : 'addByHand')}
+          {t(isDone ? 'view' : 'addManually')}
         </Button>
         {!isDone && step.importKind && (
           <Button

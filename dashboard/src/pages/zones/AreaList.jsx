@@ -1,14 +1,10 @@
-import {constraints} from '@saaf/api-client';
 import {MapPinned} from 'lucide-react';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SearchInput} from '../../components/fields/SearchInput';
-import {FormField} from '../../components/form/FormField';
-import {PointFields} from '../../components/form/PointFields';
 import {MapLayer} from '../../components/map/MapLayer';
 import {ZoneMap} from '../../components/map/ZoneMap';
-import {RecordForm} from '../../components/records/RecordForm';
 import {RecordName} from '../../components/records/RecordName';
 import {RecordsPage} from '../../components/records/RecordsPage';
 import {useRecordFilter} from '../../components/records/useRecordFilter';
@@ -18,27 +14,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useZones} from '../../hooks/useZones';
 import {useTheme} from '../../styles/theme';
 import {createPointCollection} from '../../utils/geometry';
-
-function AreaForm({record, onClose}) {
-  const {t} = useTranslation('areas');
-  return (
-    <RecordForm
-      namespace="areas"
-      description={t('formDescription')}
-      record={record}
-      createOperationId="createArea"
-      updateOperationId="updateArea"
-      emptyValues={{name: '', lat: null, lon: null}}
-      onClose={onClose}>
-      <FormField
-        name="name"
-        label={t('name')}
-        constraints={constraints.AreaInput.name}
-      />
-      <PointFields />
-    </RecordForm>
-  );
-}
+import {AreaForm} from './AreaForm';
 
 function AreaMap({areas, zoneId}) {
   const {t} = useTranslation('zones');

@@ -54,13 +54,13 @@ export function BoundaryEditor({polygon, onChange}) {
   const {colors} = useTheme();
   const hasPolygon = Boolean(polygon);
   const getPolygon = useEffectEvent(() => polygon);
-  const reportPolygon = useEffectEvent(geometry => onChange(geometry));
+  const handleFinish = useEffectEvent(geometry => onChange(geometry));
 
   useEffect(() => {
     const editor = createEditor(map, colors);
     editor.start();
     editor.on('finish', id =>
-      reportPolygon(editor.getSnapshotFeature(id).geometry),
+      handleFinish(editor.getSnapshotFeature(id).geometry),
     );
     if (hasPolygon) {
       const [{id, valid}] = editor.addFeatures([

@@ -11,8 +11,14 @@ import {ZoneMap} from '../../components/map/ZoneMap';
 import {QueryResult} from '../../components/QueryResult';
 import {Skeleton} from '../../components/Skeleton';
 import {useApiQuery} from '../../hooks/useApi';
+import {createOptions} from '../../utils/createOptions';
 import {getPolygonBounds} from '../../utils/geometry';
-import {formatCorners, parseCorners, toEditablePolygon} from './boundary';
+import {
+  findInvalidLineNumber,
+  formatCorners,
+  parseCorners,
+  toEditablePolygon,
+} from './boundary';
 import {BoundaryEditor} from './BoundaryEditor';
 
 const mapHeight = 400;
@@ -24,11 +30,15 @@ function CornersInput({polygon, error, onChange}) {
   const [text, setText] = useState(
     editablePolygon ? formatCorners(editablePolygon) : '',
   );
+  const lineNumber = findInvalidLineNumber(text);
+
   return (
     <TextField
       label={t('boundary.corners')}
       hint={t('boundary.cornersHint')}
-      error={error}
+      error={
+        error && lineNumber ? t('boundary.invalidLine', {lineNumber}) : error
+      }
       rows={17}
       value={text}
       onChange={nextText => {
@@ -76,10 +86,7 @@ function BoundaryInput({polygon, zoneId, error, onChange}) {
       <Row isSpread>
         <Chips
           label={t('boundary.label')}
-          options={inputModes.map(value => ({
-            value,
-            label: t(`boundary.${value}`),
-          }))}
+          options={createOptions(t, 'boundary', inputModes)}
           value={inputMode}
           onChange={setInputMode}
         />

@@ -57,6 +57,18 @@ function AssignmentFields() {
   );
 }
 
+function toZoneBody(
+  {polygon, ...settings},
+  {maxTasksPerWorker, startTimeoutMinutes},
+) {
+  return omitEmptyValues({
+    ...settings,
+    // Hidden fields keep their saved values, since they cannot show an error.
+    ...(!settings.autoAssign && {maxTasksPerWorker, startTimeoutMinutes}),
+    polygon: polygon === savedBoundary ? null : polygon,
+  });
+}
+
 /** Creates or edits a zone. An untouched boundary is not sent again. */
 export function ZoneForm({record, onClose}) {
   const {t} = useTranslation('zones');
@@ -68,12 +80,7 @@ export function ZoneForm({record, onClose}) {
       createOperationId="createZone"
       updateOperationId="updateZone"
       emptyValues={{...emptyValues, polygon: record ? savedBoundary : null}}
-      toBody={({polygon, ...settings}) =>
-        omitEmptyValues({
-          ...settings,
-          polygon: polygon === savedBoundary ? null : polygon,
-        })
-      }
+      toBody={values => toZoneBody(values, record ?? emptyValues)}
       getSuccessMessage={zone => (zone.wasRepaired ? t('repaired') : undefined)}
       onClose={onClose}>
       <div className={styles.layout}>

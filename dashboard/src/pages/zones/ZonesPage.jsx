@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Chips} from '../../components/Chips';
 import {useUrlParams} from '../../hooks/useUrlParams';
+import {createOptions} from '../../utils/createOptions';
 import {AreaList} from './AreaList';
 import {ZoneList} from './ZoneList';
 
@@ -19,7 +20,7 @@ export function ZonesPage() {
       tabs={
         <Chips
           label={t('tabs.label')}
-          options={tabNames.map(value => ({value, label: t(`tabs.${value}`)}))}
+          options={createOptions(t, 'tabs', tabNames)}
           value={tabName}
           onChange={tab => updateParams({tab, search: null, zoneId: null})}
         />

@@ -29,21 +29,27 @@ export function formatCorners({coordinates: [ring]}) {
     .join('\n');
 }
 
+/** Returns the `[lon, lat]` of a "latitude, longitude" line, or null if it is invalid. */
+function parseCorner(line) {
+  const [, lat, lon] = (line.trim().match(cornerPattern) ?? []).map(Number);
+  return Math.abs(lon) <= 180 && Math.abs(lat) <= 90 ? [lon, lat] : null;
+}
+
+/** Returns the 1-based number of the first line that is not a corner, or 0. */
+export function findInvalidLineNumber(text) {
+  return (
+    text.split('\n').findIndex(line => line.trim() && !parseCorner(line)) + 1
+  );
+}
+
 /** Parses "latitude, longitude" lines into a Polygon; null if any line is invalid. */
 export function parseCorners(text) {
   const positions = text
     .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean)
-    .map(line => {
-      const [, lat, lon] = line.match(cornerPattern) ?? [];
-      return [Number(lon), Number(lat)];
-    });
+    .filter(line => line.trim())
+    .map(parseCorner);
   const isValid =
-    positions.length >= minCornerCount &&
-    positions.every(
-      ([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90,
-    );
+    positions.length >= minCornerCount && !positions.includes(null);
   return isValid
     ? {type: 'Polygon', coordinates: [[...positions, positions[0]]]}
     : null;

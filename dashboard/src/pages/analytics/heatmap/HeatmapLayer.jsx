@@ -94,7 +94,7 @@ export function HeatmapLayer({heatmap}) {
     [heatmap, scale],
   );
 
-  // Place names stay legible above the squares.
+  // Labels stay legible above the squares.
   useEffect(() => {
     const labelLayerId = map
       .getLayersOrder()

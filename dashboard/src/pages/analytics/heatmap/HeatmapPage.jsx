@@ -11,7 +11,7 @@ import styles from './Heatmap.module.css';
 import {HeatmapView} from './HeatmapView';
 import {Hotspots} from './Hotspots';
 
-/** Report density over the zone outlines, beside a list of the busiest places. */
+/** Report density over the zone outlines, beside a list of the hotspots. */
 export function HeatmapPage() {
   const {t, formatNumber} = useAnalyticsText();
   const {reportFilter, query} = useAnalyticsFilter();
@@ -20,7 +20,6 @@ export function HeatmapPage() {
 
   return (
     <Page
-      title={t('shell:pages.heatmap')}
       badge={
         <MutedText role="status">
           {heatmap.data &&

@@ -13,7 +13,7 @@ import {HeatmapLayer} from './HeatmapLayer';
 export function HeatmapView({heatmap, ...mapProps}) {
   const {t} = useTranslation('analytics');
   const {query} = useAnalyticsFilter();
-  const selectedZones = useZoneOutlines().features.filter(zone =>
+  const selectedZones = useZoneOutlines().outlines.features.filter(zone =>
     query.zoneId.includes(zone.properties.id),
   );
   return (

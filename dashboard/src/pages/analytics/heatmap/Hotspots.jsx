@@ -18,13 +18,13 @@ function Hotspot({square}) {
   const {getLink} = useAnalyticsFilter();
   const [west, south, east, north] = square.bounds;
   const center = {lat: (south + north) / 2, lon: (west + east) / 2};
-  const place = useApiQuery(
+  const geocoding = useApiQuery(
     'reverseGeocode',
     {query: center},
     {staleTime: Infinity},
   );
   return (
-    <li aria-busy={place.isPending}>
+    <li aria-busy={geocoding.isPending}>
       <Link
         className={styles.hotspot}
         to={getLink('/complaints', {
@@ -32,10 +32,10 @@ function Hotspot({square}) {
           bbox: square.bounds.join(','),
         })}>
         <span className={styles.hotspotLines}>
-          {place.isPending ? (
+          {geocoding.isPending ? (
             <SkeletonBlock />
           ) : (
-            <span>{place.data?.address ?? formatCoordinates(center)}</span>
+            <span>{geocoding.data?.address ?? formatCoordinates(center)}</span>
           )}{' '}
           <MutedText isSmall>
             {t('reportCount', {

@@ -1,8 +1,8 @@
 import {enums} from '@saaf/api-client';
-import {Star} from 'lucide-react';
 
 import {Card, MutedText} from '../../../components/Layout';
 import {QueryResult} from '../../../components/QueryResult';
+import {StarRating} from '../../../components/StarRating';
 import {useApiQuery} from '../../../hooks/useApi';
 import analyticsStyles from '../Analytics.module.css';
 import {Bar} from '../Bar';
@@ -46,16 +46,6 @@ function StatusShares({statusCounts}) {
   );
 }
 
-function Rating({stars}) {
-  const {formatNumber} = useAnalyticsText();
-  return (
-    <span className={styles.rating}>
-      <Star size={14} />
-      {formatNumber(stars, 1)}
-    </span>
-  );
-}
-
 function RatingsByType({metrics}) {
   const {t, formatNumber} = useAnalyticsText();
   if (metrics.facilityCount === 0) {
@@ -81,7 +71,7 @@ function RatingsByType({metrics}) {
             isWide: true,
             renderCell: ({avgRating}) => (
               <Bar fraction={(avgRating ?? 0) / maxStars} tone="warning">
-                <Rating stars={avgRating} />
+                <StarRating stars={avgRating} />
               </Bar>
             ),
           },
@@ -109,7 +99,7 @@ function LowestRated({facilities}) {
         },
         {
           header: t('facilities.average'),
-          renderCell: facility => <Rating stars={facility.avgRating} />,
+          renderCell: facility => <StarRating stars={facility.avgRating} />,
         },
       ]}
     />

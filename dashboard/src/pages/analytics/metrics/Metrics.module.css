@@ -50,14 +50,3 @@
 .shareLegend b {
   color: var(--color-text-primary);
 }
-
-.rating {
-  display: inline-flex;
-  align-items: center;
-  gap: 4px;
-}
-
-.rating svg {
-  color: var(--color-warning);
-  fill: currentcolor;
-}

@@ -108,7 +108,6 @@ export function MetricsPage() {
   const {attendance, figure} = useAttendance(query);
   return (
     <Page
-      title={t('shell:pages.metrics')}
       actions={
         <>
           <ReportFilterBar reportFilter={reportFilter} fields={filterFields} />

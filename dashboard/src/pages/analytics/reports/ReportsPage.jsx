@@ -54,13 +54,12 @@ function ExportCard({format, icon: Icon, download, buttonVariant}) {
 /** Downloads the filtered reports as a PDF or a CSV, and previews their figures. */
 export function ReportsPage() {
   const text = useAnalyticsText();
-  const {t} = text;
+
   const {reportFilter, query} = useAnalyticsFilter();
   const metrics = useApiQuery('getReportMetrics', {query});
   const {csv, pdf} = useExports(query);
   return (
     <Page
-      title={t('shell:pages.reports')}
       badge={<MutedText>{describePeriod(query, text)}</MutedText>}
       actions={
         <ReportFilterBar reportFilter={reportFilter} fields={filterFields} />

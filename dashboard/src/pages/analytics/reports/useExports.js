@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 
 import {useToast} from '../../../components/Toasts';
 import {useApi} from '../../../hooks/useApi';
-import {useZoneOutlines} from '../../../hooks/useZones';
 import {useAnalyticsText} from '../useAnalyticsText';
 
 // Some browsers read the object URL only after the user has chosen a directory.
@@ -33,13 +32,14 @@ function useDownload(extension, {from, to}, createBlob) {
 export function useExports(query) {
   const api = useApi();
   const text = useAnalyticsText();
-  const outlines = useZoneOutlines();
+
   const {zoneId, from, to} = query;
 
   async function createPdf() {
-    const [{renderPdf}, metrics, heatmap, facilities, attendance] =
+    const [{renderPdf}, outlines, metrics, heatmap, facilities, attendance] =
       await Promise.all([
         import('./pdf/renderPdf'),
+        api.listZoneOutlines(),
         api.getReportMetrics({query}),
         api.getHeatmap({query}),
         api.getFacilityMetrics({query: {zoneId}}),

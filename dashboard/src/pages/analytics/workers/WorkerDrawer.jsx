@@ -25,7 +25,7 @@ function ShiftLength({shift}) {
   if (!shift.endAt) {
     return (
       <Badge tone="success" icon={CircleCheck}>
-        {t('workers.tab.on')}
+        {t('shift.on')}
       </Badge>
     );
   }

@@ -2,16 +2,15 @@ import {CircleCheck, UsersRound} from 'lucide-react';
 import {useState} from 'react';
 
 import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
 import {Chips} from '../../../components/Chips';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyState, NoMatchesState} from '../../../components/EmptyState';
 import {SearchInput} from '../../../components/fields/SearchInput';
 import {MutedText, Row, Stack} from '../../../components/Layout';
 import {Page} from '../../../components/Page';
 import {PagedTable} from '../../../components/PagedTable';
 import {ReportFilterBar} from '../../../components/ReportFilterBar';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
-import {useUrlParams} from '../../../hooks/useUrlParams';
+import {useUrlChoice, useUrlParams} from '../../../hooks/useUrlParams';
 import styles from '../Analytics.module.css';
 import {useAnalyticsFilter} from '../useAnalyticsFilter';
 import {useAnalyticsText} from '../useAnalyticsText';
@@ -49,7 +48,7 @@ function useColumns(onOpen) {
             {t('workers.since', {time: formatTime(onShiftSince)})}
           </Badge>
         ) : (
-          <MutedText>{t('workers.tab.off')}</MutedText>
+          <MutedText>{t('shift.off')}</MutedText>
         ),
     },
     ...listWorkerMeasures(text).map(({id, label, formatValue}) => ({
@@ -65,11 +64,7 @@ function useColumns(onOpen) {
 function NoWorkers({isFiltered, onClear}) {
   const {t} = useAnalyticsText();
   return isFiltered ? (
-    <EmptyState
-      icon={UsersRound}
-      title={t('noMatches')}
-      action={<Button onClick={onClear}>{t('clearFilters')}</Button>}
-    />
+    <NoMatchesState onClear={onClear} />
   ) : (
     <EmptyState
       icon={UsersRound}
@@ -86,14 +81,12 @@ export function WorkersPage() {
   const {zoneId, from, to} = query;
   const [params, updateParams] = useUrlParams();
   const search = params.get('search') ?? '';
-  const tab = Object.hasOwn(isOnShiftByTab, params.get('shift'))
-    ? params.get('shift')
-    : 'all';
+  const [tab, setTab] = useUrlChoice('shift', Object.keys(isOnShiftByTab));
   const pages = usePagedQuery('listWorkers', {
     zoneId,
     from,
     to,
-    search: search || undefined,
+    search: search.trim() || undefined,
     isOnShift: isOnShiftByTab[tab],
   });
   const {attendance, figure} = useAttendance(query);
@@ -110,7 +103,6 @@ export function WorkersPage() {
 
   return (
     <Page
-      title={t('shell:pages.workers')}
       badge={<MutedText>{attendance.data && figure.detail}</MutedText>}
       actions={
         <ReportFilterBar
@@ -132,10 +124,10 @@ export function WorkersPage() {
         <Chips
           label={t('workers.now')}
           value={tab}
-          onChange={shift => updateParams({shift})}
+          onChange={setTab}
           options={Object.keys(isOnShiftByTab).map(value => ({
             value,
-            label: t(`workers.tab.${value}`),
+            label: t(`shift.${value}`),
             count: countByTab?.[value],
           }))}
         />
@@ -147,7 +139,6 @@ export function WorkersPage() {
       </Row>
       <PagedTable
         pages={pages}
-        label={t('shell:pages.workers')}
         columns={useColumns(setOpenWorkerId)}
         getRowProps={({id}) => ({
           'aria-current': id === openWorkerId || undefined,

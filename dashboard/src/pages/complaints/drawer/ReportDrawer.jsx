@@ -30,7 +30,7 @@ export function ReportDrawer({reportId, listedReports, onOpen, onReject}) {
     <IconButton
       icon={icon}
       label={label}
-      disabled={!target}
+      isInactive={!target}
       onClick={() => onOpen(target.id)}
     />
   );

@@ -80,7 +80,7 @@ export const styles = StyleSheet.create({
     borderRadius: 2.5,
     backgroundColor: printColors.panel,
   },
-  barValue: {width: 30, textAlign: 'right'},
+  barValue: {width: 32, textAlign: 'right'},
   footer: {
     position: 'absolute',
     left: 42,
