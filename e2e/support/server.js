@@ -1,12 +1,12 @@
 import {execFileSync, spawn} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
+import {randomBytes, randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {createApiClient} from '@saaf/api-client';
-import getPort from 'get-port';
+import getPort, {portNumbers} from 'get-port';
 import {redisUrl} from '../../scripts/prerequisites.mjs';
 import {buildPaths} from './buildPaths';
 import {serveBuild} from './serveBuild';
@@ -22,6 +22,11 @@ const readinessPollMs = 100;
  * @property {object} api The API client, signed in as this account.
  */
 
+/** Avoids the ephemeral range, where an outgoing connection can take the port first. */
+function findFreePort() {
+  return getPort({port: portNumbers(randomInt(15_000, 30_000), 32_000)});
+}
+
 function getDatabaseUrl(databaseName) {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
   url.pathname = `/${databaseName}`;
@@ -36,7 +41,7 @@ export class Server {
 
   /** Starts on an empty database, or with `isSeeded` on the fictional city. */
   async start({isSeeded = false} = {}) {
-    const [apiPort, inboxPort] = [await getPort(), await getPort()];
+    const [apiPort, inboxPort] = [await findFreePort(), await findFreePort()];
     this.apiUrl = `http://${host}:${apiPort}`;
     this.inboxUrl = `http://${host}:${inboxPort}`;
     this.api = createApiClient({baseUrl: this.apiUrl});
