@@ -11,22 +11,37 @@ for (const variant of Object.keys(captureVariants)) {
 
   test.describe(variant, () => {
     test('Onboarding and sign-in', async ({server, openPhone}) => {
-      const {phone, page, t, press, pressRow, openTab, capture} =
-        await openCapturePhone(openPhone, variant);
+      const {
+        page,
+        t,
+        press,
+        pressRow,
+        openTab,
+        capture,
+        captureBothEnds,
+        captureTyping,
+      } = await openCapturePhone(openPhone, variant);
       const destination = createEmailAddress('citizen');
 
-      await capture('onboarding', 'common:display.chooseLanguage');
+      await captureBothEnds('onboarding', 'common:display.chooseLanguage');
       await press('common:actions.continue');
-      await capture('sign-in', 'signIn:intro');
-      await press('signIn:channels.email.switchTo');
-      await page.getByLabel(t('signIn:channels.email.label')).fill(destination);
+      await captureBothEnds('sign-in', 'signIn:intro');
       await press('signIn:sendCode');
+      await capture('sign-in-invalid', 'signIn:channels.sms.invalid');
+      await press('signIn:channels.email.switchTo');
+      await captureTyping(
+        'sign-in-keyboard',
+        'signIn:channels.email.label',
+        destination,
+      );
+      await press('signIn:sendCode');
+      await captureTyping('sign-in-code-keyboard', 'signIn:code.label', '000');
       await page.getByLabel(t('signIn:code.label')).fill('000000');
       await capture('sign-in-code-incorrect', 'errors:codes.otp_incorrect');
       await page
         .getByLabel(t('signIn:code.label'))
         .fill(await server.readCode(destination));
-      await capture('home-empty', 'areas:title');
+      await captureBothEnds('home-empty', 'areas:title');
       await openTab('schedule');
       await capture('schedule-no-area', 'areas:title');
       await press('areas:title');
@@ -34,27 +49,32 @@ for (const variant of Object.keys(captureVariants)) {
       await press('common:actions.back');
       await openTab('me');
       await pressRow('me:addName');
-      await phone.showKeyboard();
-      await capture('profile-keyboard', 'me:profile.name');
+      await capture('profile', 'me:profile.name');
+      await captureTyping('profile-keyboard', 'me:profile.name', 'Asha');
+      await press('common:actions.back');
+      await capture('profile-discard', 'me:profile.discardTitle');
+      await press('me:profile.discard');
+      await pressRow('notifications:title');
+      await capture('notifications-empty', 'notifications:emptyTitle');
     });
 
     test('Home, Schedule and Me', async ({server, openPhone}) => {
-      const {phone, press, pressRow, openTab, capture} =
+      const {phone, press, pressRow, openTab, capture, captureBothEnds} =
         await openSeededCitizen({server, openPhone});
 
-      await capture('home', 'schedule:nextCollection');
+      await captureBothEnds('home', 'schedule:nextCollection');
       await phone.setOffline();
       await capture('home-offline', 'schedule:nextCollection');
       await phone.setOffline(false);
       await openTab('schedule');
-      await capture('schedule', 'schedule:reminders.switch');
+      await captureBothEnds('schedule', 'schedule:reminders.switch');
       await openTab('me');
       await capture('me', 'me:settings.title');
       await pressRow('notifications:title');
       await capture('notifications', 'notifications:title');
       await press('common:actions.back');
       await press('me:settings.title');
-      await capture('settings', 'common:display.language');
+      await captureBothEnds('settings', 'common:display.language');
       await pressRow('me:settings.reminderTime');
       await capture('settings-reminder-time', 'me:settings.reminderTime');
       await press('common:actions.close');
@@ -63,14 +83,25 @@ for (const variant of Object.keys(captureVariants)) {
       await press('common:actions.cancel');
       await press('common:actions.back');
       await press('me:about.title');
-      await capture('about', 'me:about.sourcesIntro');
+      await captureBothEnds('about', 'me:about.sourcesIntro');
       await press('me:deletion.title');
       await capture('delete-data', 'me:deletion.intro');
+      await press('me:deletion.title');
+      await capture('delete-data-confirm', 'me:deletion.confirmMessage');
     });
 
     test('Facilities', async ({server, openPhone}) => {
-      const {phone, page, t, press, choose, openTab, capture, save} =
-        await openSeededCitizen({server, openPhone});
+      const {
+        phone,
+        page,
+        t,
+        press,
+        choose,
+        openTab,
+        capture,
+        captureBothEnds,
+        captureTyping,
+      } = await openSeededCitizen({server, openPhone});
 
       await openTab('facilities');
       await expect(
@@ -85,15 +116,19 @@ for (const variant of Object.keys(captureVariants)) {
       await getButton(page, new RegExp(t('facilities:types.toilet')))
         .first()
         .click();
-      await capture('facility', 'facilities:detail.rate');
-      await getButton(page, t('facilities:comments.flag'))
-        .nth(2)
-        .scrollIntoViewIfNeeded();
-      await save('facility-comments');
+      await captureBothEnds('facility', 'facilities:comments.title');
+      await press('facilities:comments.flag');
+      await capture('facility-flag-comment', 'facilities:comments.flagMessage');
+      await press('common:actions.cancel');
       await press('facilities:detail.rate');
       await press('media:camera');
       await choose('facilities:rating.stars.4');
       await capture('rate', 'facilities:rating.question');
+      await captureTyping(
+        'rate-keyboard',
+        'facilities:rating.comment',
+        t('facilities:rating.stars.4'),
+      );
       await phone.setOffline();
       await press('facilities:rating.send');
       await capture('facility-rating-waiting', 'facilities:detail.rate');
@@ -119,17 +154,14 @@ for (const variant of Object.keys(captureVariants)) {
 
     test('Emergency', async ({server, openPhone}) => {
       const session = await server.signIn(createEmailAddress('citizen'));
-      const {phone, page, t, press, capture, save} = await openCapturePhone(
-        openPhone,
-        variant,
-        {session},
-      );
+      const {phone, page, t, press, captureBothEnds, capture, save} =
+        await openCapturePhone(openPhone, variant, {session});
 
       await expect(getButton(page, t('reports:empty.action'))).toBeAttached();
       await press('emergency:title');
       await expect(getButton(page, t('common:actions.cancel'))).toBeVisible();
       await save('emergency-countdown');
-      await capture('emergency-sent', 'emergency:outcomes.sent.title');
+      await captureBothEnds('emergency-sent', 'emergency:outcomes.sent.title');
       await press('common:actions.back');
       await phone.setOffline();
       await press('emergency:title');

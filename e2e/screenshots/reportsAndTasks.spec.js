@@ -7,23 +7,33 @@ for (const variant of Object.keys(captureVariants)) {
   test.describe(variant, () => {
     test('New report', async ({city, openPhone}) => {
       await city.addReport(moveNorth(city.center, 20), await city.addCitizen());
-      const {phone, page, t, press, choose, openTab, capture} =
-        await openCapturePhone(openPhone, variant, {
-          session: city.citizen,
-          position: city.center,
-          locationMode: 'no_fix',
-        });
-
-      const viewportSize = page.viewportSize();
+      const {
+        phone,
+        page,
+        t,
+        press,
+        choose,
+        openTab,
+        capture,
+        captureBothEnds,
+        captureTyping,
+      } = await openCapturePhone(openPhone, variant, {
+        session: city.citizen,
+        position: city.center,
+        locationMode: 'no_fix',
+      });
 
       await openTab('report');
-      await capture('new-report-locating', 'newReport:location.locating');
+      await captureBothEnds(
+        'new-report-locating',
+        'newReport:location.locating',
+      );
       await phone.setLocationMode('fix');
       await press('newReport:send');
       await capture('new-report-incomplete', 'newReport:missing.category');
-      await press('media:camera');
       await choose('common:categories.garbage_pile');
-      await capture('new-report', 'newReport:nearby.meToo');
+      await press('media:camera');
+      await captureBothEnds('new-report', 'newReport:nearby.meToo');
       await press('newReport:nearby.meToo');
       await capture('new-report-me-too', 'newReport:nearby.confirmTitle');
       await press('common:actions.cancel');
@@ -38,20 +48,19 @@ for (const variant of Object.keys(captureVariants)) {
       await capture('pick-location-map', 'newReport:picker.confirm');
       await press('newReport:picker.confirm');
       await phone.setOffline();
-      await capture(
+      await captureBothEnds(
         'new-report-voice-offline',
         'newReport:location.placedByYou',
       );
+      await press('newReport:clear.confirm');
+      await capture('new-report-clear', 'newReport:clear.title');
+      await press('common:actions.cancel');
       await press('newReport:description');
-      await page
-        .getByLabel(t('newReport:description'))
-        .fill(t('reports:empty.message'));
-      await phone.showKeyboard();
-      await page
-        .getByLabel(t('newReport:description'))
-        .scrollIntoViewIfNeeded();
-      await capture('new-report-keyboard', 'newReport:send');
-      await page.setViewportSize(viewportSize);
+      await captureTyping(
+        'new-report-keyboard',
+        'newReport:description',
+        t('reports:empty.message'),
+      );
       await press('newReport:send');
       await capture('report-waiting', 'reports:saved.title');
     });
@@ -62,17 +71,17 @@ for (const variant of Object.keys(captureVariants)) {
         camera: 'denied',
         microphone: 'denied',
       };
-      const {page, press, openTab, capture} = await openCapturePhone(
-        openPhone,
-        variant,
-        {
+      const {page, press, openTab, capture, captureBothEnds} =
+        await openCapturePhone(openPhone, variant, {
           session: city.citizen,
           permissions,
-        },
-      );
+        });
 
       await openTab('report');
-      await capture('new-report-denied', 'newReport:location.deniedMessage');
+      await captureBothEnds(
+        'new-report-denied',
+        'newReport:location.deniedMessage',
+      );
       await press('newReport:location.choose');
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       await capture('pick-location-areas', 'newReport:picker.areas');
@@ -95,16 +104,28 @@ for (const variant of Object.keys(captureVariants)) {
       ).toBeVisible();
       await phone.setOffline(false);
       await capture('report-refused', 'reports:refusedMessage');
+      await press('outbox:discard');
+      await capture('report-discard', 'outbox:discardDialog.title');
+      await press('common:actions.cancel');
       await press('outbox:edit');
       await capture('new-report-uncovered', 'errors:codes.outside_coverage');
     });
 
     test('My reports and Report detail', async ({city, openPhone}) => {
-      const {phone, page, t, press, pressRow, openTab, capture} =
-        await openCapturePhone(openPhone, variant, {
-          session: city.citizen,
-          position: city.center,
-        });
+      const {
+        phone,
+        page,
+        t,
+        press,
+        pressRow,
+        openTab,
+        capture,
+        captureBothEnds,
+        captureTyping,
+      } = await openCapturePhone(openPhone, variant, {
+        session: city.citizen,
+        position: city.center,
+      });
       await openTab('me');
       await pressRow('reports:title');
       await capture('my-reports-empty', 'reports:empty.title');
@@ -130,9 +151,14 @@ for (const variant of Object.keys(captureVariants)) {
       await capture('my-reports', 'reports:verify.question');
 
       await pressRow('common:categories.garbage_pile');
-      await capture('report-resolved', 'reports:verify.yes');
+      await captureBothEnds('report-resolved', 'reports:verify.yes');
       await press('reports:verify.no');
       await capture('report-reopen', 'reports:reopen.title');
+      await captureTyping(
+        'report-reopen-keyboard',
+        'reports:reopen.note',
+        t('common:categories.garbage_pile'),
+      );
       await press('common:actions.cancel');
       await getButton(page, new RegExp(t('media:after'))).click();
       await capture('photo-viewer', 'media:after');
@@ -147,16 +173,31 @@ for (const variant of Object.keys(captureVariants)) {
         await capture(name, key);
         await press('common:actions.back');
       }
+      await pressRow('common:categories.water_leak');
+      await press('reports:withdraw.button');
+      await capture('report-withdraw', 'reports:withdraw.title');
+      await press('common:actions.cancel');
       await phone.openLink(`saaf://reports/${city.zone.id}`);
       await capture('report-missing', 'errors:codes.not_found');
     });
 
     test('Tasks and Shift', async ({city, openPhone}) => {
-      const {phone, page, press, pressRow, openTab, capture} =
-        await openCapturePhone(openPhone, variant, {
-          session: city.worker,
-          position: moveNorth(city.center, 240),
-        });
+      const {
+        phone,
+        page,
+        t,
+        press,
+        pressRow,
+        choose,
+        openTab,
+        capture,
+        captureTyping,
+        waitForText,
+        save,
+      } = await openCapturePhone(openPhone, variant, {
+        session: city.worker,
+        position: moveNorth(city.center, 240),
+      });
       await capture('tasks-empty', 'tasks:empty.title');
       await openTab('shift');
       await capture('shift-empty', 'shifts:history');
@@ -184,11 +225,19 @@ for (const variant of Object.keys(captureVariants)) {
       );
       await openTab('tasks');
       await pressRow('common:categories.garbage_pile');
+      await capture('task', 'tasks:steps.start');
       await press('tasks:steps.start');
       await expect(page.getByText(/24\d/).last()).toBeInViewport();
-      await capture('task-too-far', 'tasks:steps.start');
+      await waitForText('tasks:steps.start');
+      await save('task-too-far');
       await press('tasks:block.button');
       await capture('task-block', 'tasks:block.title');
+      await choose('tasks:blockReasons.other');
+      await captureTyping(
+        'task-block-keyboard',
+        'tasks:block.note',
+        t('tasks:blockReasons.unsafe'),
+      );
       await press('common:actions.close');
 
       await phone.setOffline();
@@ -197,16 +246,43 @@ for (const variant of Object.keys(captureVariants)) {
       await capture('task-started', 'tasks:waitingStatuses.started');
       await press('tasks:steps.takeAfterPhoto');
       await capture('task-completing', 'tasks:completion.note');
+      await captureTyping(
+        'task-keyboard',
+        'tasks:completion.note',
+        t('tasks:statuses.done'),
+      );
       await press('tasks:steps.complete');
       await capture('task-done', 'tasks:ended.done');
       await press('common:actions.back');
       await capture('tasks-offline', 'tasks:assigned');
       await openTab('shift');
       await press('shifts:end');
+      await capture('shift-end', 'shifts:endDialog.title');
       await press('shifts:endDialog.confirm');
       await capture('shift-waiting', 'outbox:waiting');
-      await getButton(page, /\. 3|। 3/).click();
+      await openTab('me');
+      await capture('me-worker', 'outbox:title');
+      await pressRow('outbox:title');
       await capture('outbox', 'outbox:sendNow');
+    });
+
+    test('A worker without permissions', async ({city, openPhone}) => {
+      await city.assignReport(await city.addReport());
+      const {press, pressRow, openTab, capture, waitForText, save} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.worker,
+          permissions: {location: 'blocked', camera: 'blocked'},
+        });
+
+      await capture('tasks-denied', 'tasks:locationDenied.title');
+      await openTab('shift');
+      await press('shifts:start');
+      await capture('shift-denied', 'tasks:locationDenied.title');
+      await openTab('tasks');
+      await pressRow('common:categories.garbage_pile');
+      await press('tasks:steps.start');
+      await waitForText('tasks:cameraDenied');
+      await save('task-denied');
     });
 
     test("The seeded worker's tasks and shifts", async ({

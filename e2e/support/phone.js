@@ -118,10 +118,11 @@ export class Phone {
     );
   }
 
-  /** Shrinks the window by the height of a keyboard. */
-  async showKeyboard() {
+  /** Opens or closes the keyboard, whose height the window loses. */
+  async setKeyboardVisible(isVisible) {
     const {width} = this.page.viewportSize();
-    const height = heightsByWidth[width] - keyboardHeight;
+    const height = heightsByWidth[width] - (isVisible ? keyboardHeight : 0);
+    await this.callControl('setKeyboardVisible', isVisible);
     await this.page.setViewportSize({width, height});
   }
 

@@ -6,6 +6,7 @@ const textVariants = {
   heading: {size: fontSizes.xl, weight: 'bold'},
   subheading: {size: fontSizes.lg, weight: 'bold'},
   button: {size: fontSizes.md, weight: 'bold'},
+  compactButton: {size: fontSizes.sm, weight: 'bold'},
   bodyStrong: {size: fontSizes.md, weight: 'semiBold'},
   body: {size: fontSizes.md, weight: 'regular'},
   label: {size: fontSizes.sm, weight: 'semiBold'},
@@ -23,11 +24,22 @@ const fontFamilies = {
 
 // The Unicode blocks from Devanagari to Sinhala.
 const indicScriptPattern = /[\u0900-\u0DFF]/;
+const tamilScriptPattern = /[\u0B80-\u0BFF]/;
 const latinLineHeightRatio = 1.35;
 const indicLineHeightRatio = 1.55;
 
+// Tamil letters are wider than those of the other scripts at the same font size.
+const tamilSizeRatio = 0.9;
+
 /** Upper limit of the system font scale, which multiplies the app's own text scale. */
 export const maxSystemFontScale = 1.6;
+
+/** Headings grow by no more than body text does, so that their words still fit on a line. */
+function getFontSize({size, text, textScale}) {
+  const scaledSize = size + Math.min(size, fontSizes.md) * (textScale - 1);
+  const scriptRatio = tamilScriptPattern.test(text) ? tamilSizeRatio : 1;
+  return Math.max(fontSizes.xs, Math.round(scaledSize * scriptRatio));
+}
 
 /**
  * Returns the font style for `text`. Plus Jakarta Sans has no Indic glyphs, so Indic text
@@ -35,7 +47,7 @@ export const maxSystemFontScale = 1.6;
  */
 export function getFontStyle({variant, text, textScale}) {
   const {size, weight} = textVariants[variant];
-  const fontSize = Math.round(size * textScale);
+  const fontSize = getFontSize({size, text, textScale});
 
   if (indicScriptPattern.test(text)) {
     return {

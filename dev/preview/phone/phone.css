@@ -67,3 +67,7 @@ body > div[style*='safe-area-inset'] {
   border-radius: 2px;
   background: #f3efe066;
 }
+
+.hasKeyboard .homeIndicator {
+  display: none;
+}

@@ -1,6 +1,7 @@
 import {radii, sizes, spacing} from '@saaf/design-tokens';
 import {ActivityIndicator} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -24,7 +25,7 @@ const Container = styled(Touchable)`
   align-items: center;
   justify-content: center;
   gap: ${spacing.sm}px;
-  padding: ${spacing.xs}px ${({$isInline}) => ($isInline ? 0 : spacing.lg)}px;
+  padding: ${spacing.xs}px ${({$isInline}) => ($isInline ? 0 : spacing.md)}px;
   border-radius: ${radii.card}px;
   border-width: 1px;
   border-color: ${({theme, $colors}) => theme.colors[$colors.border] ?? 'transparent'};
@@ -41,6 +42,7 @@ export function Button({
   ...touchableProps
 }) {
   const theme = useTheme();
+  const filledVariant = useIsCompact() ? 'compactButton' : 'button';
   const colors = variantColors[variant];
   const isInline = variant === 'text';
 
@@ -59,9 +61,9 @@ export function Button({
         <Icon name={icon} size={isInline ? 18 : 20} color={colors.text} />
       )}
       <Text
-        variant={isInline ? 'label' : 'button'}
+        variant={isInline ? 'label' : filledVariant}
         color={colors.text}
-        align="center">
+        align={isInline ? 'left' : 'center'}>
         {label}
       </Text>
     </Container>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {Button} from './Button';
-import {Column} from './layout';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
@@ -18,24 +18,35 @@ export function ConfirmDialog({
   children,
 }) {
   const {t} = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
-  return (
-    <Sheet isVisible={isVisible} title={title} onClose={onCancel}>
-      {message ? <Text color="textSecondary">{message}</Text> : null}
-      {children}
-      <Column>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
+  // While typing, Cancel gives its room to the field, and the sheet's close button remains.
+  const actions = (
+    <>
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      {!isKeyboardVisible && (
         <Button
           variant="secondary"
           label={cancelLabel ?? t('actions.cancel')}
           onPress={onCancel}
         />
-      </Column>
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      footer={actions}
+      onClose={onCancel}>
+      {message ? <Text color="textSecondary">{message}</Text> : null}
+      {children}
     </Sheet>
   );
 }

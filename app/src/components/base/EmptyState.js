@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Emblem} from './Emblem';
@@ -6,8 +7,10 @@ import {Text} from './Text';
 
 /** @param {{action?: {label: string, onPress: () => void}}} props `action` holds Button props. */
 export function EmptyState({icon, tone, title, message, action}) {
+  const isCompact = useIsCompact();
+
   return (
-    <Card padding="xl">
+    <Card padding={isCompact ? 'lg' : 'xl'}>
       <Column gap="lg">
         <Emblem icon={icon} tone={tone} />
         <Column gap="xs">

@@ -1,5 +1,6 @@
 import {sizes, spacing} from '@saaf/design-tokens';
 import {StyleSheet, View} from 'react-native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Icon} from './Icon';
 import {Column} from './layout';
 import {Text} from './Text';
@@ -10,10 +11,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.button + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  padded: {paddingHorizontal: spacing.lg},
+  regular: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  compact: {gap: spacing.sm, paddingHorizontal: spacing.md},
+  unpadded: {paddingHorizontal: 0},
   text: {paddingVertical: spacing.sm},
 });
 
@@ -28,12 +30,17 @@ export function ListRow({
   isPadded = true,
   ...containerProps
 }) {
+  const isCompact = useIsCompact();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
   return (
     <Container
-      style={[styles.row, isPadded && styles.padded]}
+      style={[
+        styles.row,
+        isCompact ? styles.compact : styles.regular,
+        !isPadded && styles.unpadded,
+      ]}
       {...containerProps}>
       {icon && <Icon name={icon} size={22} color={iconColor ?? color} />}
       <Column gap="none" isFlexible style={styles.text}>

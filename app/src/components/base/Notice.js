@@ -1,5 +1,6 @@
 import {spacing} from '@saaf/design-tokens';
 import {StyleSheet} from 'react-native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {toneColors} from '../../styles/theme';
 import {Button} from './Button';
 import {Card} from './Card';
@@ -10,23 +11,29 @@ import {Text} from './Text';
 const cardTones = {accent: 'selected', warning: 'warning', danger: 'danger'};
 
 // The button's touch target takes the place of the card's bottom padding.
-const styles = StyleSheet.create({action: {marginBottom: -spacing.md}});
+const styles = StyleSheet.create({action: {marginBottom: -spacing.sm}});
 
 /**
  * An inline message about the screen's state.
  * @param {{tone?: keyof typeof toneColors, action?: {label: string, onPress: () => void}}} props
  */
 export function Notice({tone = 'info', icon = 'info', title, message, action}) {
+  const isCompact = useIsCompact();
+
   return (
     <Card
       tone={cardTones[tone]}
       padding="md"
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite">
-      <Row gap="md" align={action ? 'flex-start' : 'center'}>
+      <Row
+        gap={isCompact ? 'sm' : 'md'}
+        align={action || isCompact ? 'flex-start' : 'center'}>
         <Icon name={icon} color={toneColors[tone]} />
         <Column gap="none" align="flex-start" isFlexible>
-          {title && <Text variant="bodyStrong">{title}</Text>}
+          {title && (
+            <Text variant={isCompact ? 'label' : 'bodyStrong'}>{title}</Text>
+          )}
           {message && (
             <Text variant="secondary" color="textPrimary">
               {message}

@@ -1,16 +1,19 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {spacing} from '@saaf/design-tokens';
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {getColor} from '../../styles/theme';
+import {FormScrollView} from './FormScrollView';
 import {PullToRefresh} from './PullToRefresh';
 import {ScreenHeader} from './ScreenHeader';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
   scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
+  aboveKeyboard: {paddingTop: spacing.sm, paddingBottom: spacing.sm},
   padded: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -43,7 +46,7 @@ const Footer = styled.View`
  * The frame of every screen: safe areas, header, keyboard avoidance and a pinned footer.
  *
  * - `title`: without it the screen has no header. `subtitle` and `headerRight` sit beside it.
- * - `banner` spans the screen above the header; `footer` holds the main actions.
+ * - `banner` spans the screen above the header, except while typing; `footer` holds the main actions.
  * - `isScrollable`: pass false when a child scrolls, such as a CachedList.
  * - `isPadded` adds the gutter, and a gap between children.
  * - `onRefresh` enables pull to refresh, and returns a promise.
@@ -62,14 +65,16 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const FooterContainer = isAboveTabBar ? TabFooter : Footer;
-  const contentBottomInset = isAboveTabBar || footer ? 0 : insets.bottom;
+  const contentBottomInset =
+    isAboveTabBar || isKeyboardVisible || footer ? 0 : insets.bottom;
 
   return (
     // Edge-to-edge Android windows do not resize for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Background $topInset={insets.top}>
-        {banner}
+        {!isKeyboardVisible && banner}
         {title ? (
           <ScreenHeader
             title={title}
@@ -79,9 +84,8 @@ export function Screen({
         ) : null}
         <View style={[styles.fill, {paddingBottom: contentBottomInset}]}>
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
               refreshControl={
                 onRefresh && <PullToRefresh onRefresh={onRefresh} />
               }
@@ -90,7 +94,7 @@ export function Screen({
                 isPadded && styles.padded,
               ]}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, isPadded && styles.padded]}>
               {children}
@@ -98,7 +102,9 @@ export function Screen({
           )}
         </View>
         {footer ? (
-          <FooterContainer $bottomInset={insets.bottom}>
+          <FooterContainer
+            $bottomInset={insets.bottom}
+            style={isKeyboardVisible && styles.aboveKeyboard}>
             {footer}
           </FooterContainer>
         ) : null}

@@ -6,38 +6,42 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {getColor} from '../../styles/theme';
+import {FormScrollView} from './FormScrollView';
 import {IconButton} from './IconButton';
-import {Row} from './layout';
+import {Column, Row} from './layout';
 import {Text} from './Text';
 
 const slideDistance = 48;
 
 const styles = StyleSheet.create({
-  slider: {maxHeight: '90%'},
+  slider: {maxHeight: '100%'},
   header: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.lg},
 });
 
 const Scrim = styled(KeyboardAvoidingView)`
   flex: 1;
   justify-content: flex-end;
+  padding-top: ${({$topInset}) => $topInset}px;
   background-color: ${getColor('scrim')};
 `;
 
 const Panel = styled.View`
   flex-shrink: 1;
-  padding-bottom: ${({$bottomInset}) => Math.max($bottomInset, spacing.lg)}px;
+  padding-bottom: ${({$bottomInset}) => Math.max($bottomInset, spacing.md)}px;
   border-top-left-radius: ${radii.sheet}px;
   border-top-right-radius: ${radii.sheet}px;
   border-width: 1px;
@@ -68,10 +72,14 @@ function SlideIn({children}) {
   );
 }
 
-/** A modal bottom sheet. The scrim, the close button and Android's back button call `onClose`. */
-export function Sheet({isVisible, title, onClose, children}) {
+/**
+ * A modal bottom sheet. The scrim, the close button and Android's back button call `onClose`.
+ * `footer` holds the actions, which stay in view while `children` scroll.
+ */
+export function Sheet({isVisible, title, onClose, footer, children}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <Modal
@@ -81,7 +89,7 @@ export function Sheet({isVisible, title, onClose, children}) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}>
-      <Scrim behavior="padding">
+      <Scrim behavior="padding" $topInset={insets.top}>
         <Pressable
           accessible={false}
           aria-hidden
@@ -90,7 +98,7 @@ export function Sheet({isVisible, title, onClose, children}) {
           onPress={onClose}
         />
         <SlideIn>
-          <Panel $bottomInset={insets.bottom}>
+          <Panel $bottomInset={isKeyboardVisible ? 0 : insets.bottom}>
             <Row style={styles.header}>
               <Text role="heading" variant="subheading" isFlexible>
                 {title}
@@ -101,11 +109,10 @@ export function Sheet({isVisible, title, onClose, children}) {
                 onPress={onClose}
               />
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
+            <FormScrollView contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
+            {footer && <Column style={styles.footer}>{footer}</Column>}
           </Panel>
         </SlideIn>
       </Scrim>

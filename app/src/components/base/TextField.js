@@ -1,10 +1,11 @@
 import {radii, sizes, spacing} from '@saaf/design-tokens';
-import {useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getColor} from '../../styles/theme';
 import {getFontStyle, maxSystemFontScale} from '../../styles/typography';
+import {FocusedFieldContext} from './FormScrollView';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
@@ -58,6 +59,8 @@ export function TextField({
 }) {
   const {colors, textScale} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   const text = inputProps.value || inputProps.placeholder || '';
   // A line height on a TextInput moves the text off center on iOS.
   const {fontFamily, fontSize, fontWeight} = getFontStyle({
@@ -67,10 +70,22 @@ export function TextField({
   });
   const validBorderColor = isFocused ? 'accent' : 'controlBorder';
 
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    focusedFieldRef.current = frameRef.current;
+    return () => {
+      focusedFieldRef.current = null;
+    };
+  }, [isFocused, focusedFieldRef]);
+
   return (
     <Column>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <Frame $borderColor={error ? 'textDanger' : validBorderColor}>
+      <Frame
+        ref={frameRef}
+        $borderColor={error ? 'textDanger' : validBorderColor}>
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
           accessibilityLabel={label}

@@ -13,10 +13,12 @@ function FlexBox({
   style,
   ...viewProps
 }) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layoutStyle = {
     flexDirection: direction,
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     ...(isFlexible && {flex: 1}),

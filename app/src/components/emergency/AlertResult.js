@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDevice} from '../../hooks/useDevice';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useLinks} from '../../hooks/useLinks';
 import {useLiveAlert} from '../../hooks/useLiveAlert';
 import {selectConfig} from '../../store/citySlice';
@@ -70,6 +71,7 @@ function ReopenComposerButton({message}) {
 export function AlertResult({result, target}) {
   const {t} = useTranslation('emergency');
   const {openDialer} = useLinks();
+  const isCompact = useIsCompact();
   const {emergencyNumber} = useSelector(selectConfig);
   const alert = useLiveAlert(result.alertId) ?? result.alert;
   const outcome = getCurrentOutcome(result.outcome, alert);
@@ -100,12 +102,15 @@ export function AlertResult({result, target}) {
       <Column gap="xs">
         <Text
           role="heading"
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
           color={toneColors[outcomeEmblems[outcome].tone]}
           align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text
+          variant={isCompact ? 'secondary' : 'body'}
+          color="textSecondary"
+          align="center">
           {t(`outcomes.${outcome}.message`)}
         </Text>
       </Column>

@@ -34,7 +34,7 @@ export const FacilityRow = memo(function FacilityRowContent({
               <Text variant="label">{formatDistance(distanceMeters)}</Text>
             )}
           </Row>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {[t(`types.${type}`), hours].filter(Boolean).join(' · ')}
           </Text>
           <Row justify="space-between" gap="xs" isWrapping>

@@ -3,6 +3,7 @@ import {radii, spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {getColor} from '../../styles/theme';
 import {Text, Touchable} from '../base';
 import {Photo} from './Photo';
@@ -14,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 const Band = styled.View`
-  height: 200px;
+  height: ${({$isCompact}) => ($isCompact ? 150 : 200)}px;
   flex-direction: row;
   gap: 2px;
 `;
@@ -34,6 +35,7 @@ const Tag = styled.View`
 export function PhotoHero({photos}) {
   const {t} = useTranslation('media');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const visiblePhotos = photos.slice(0, 2);
   const hiddenCount = photos.length - visiblePhotos.length;
 
@@ -41,7 +43,7 @@ export function PhotoHero({photos}) {
     return null;
   }
   return (
-    <Band>
+    <Band $isCompact={isCompact}>
       {visiblePhotos.map(({uri, label}, index) => (
         <Touchable
           key={uri}

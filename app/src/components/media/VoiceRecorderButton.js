@@ -25,6 +25,19 @@ export function VoiceRecorderButton({onRecorded}) {
   if (isMicrophoneDenied) {
     return null;
   }
+
+  const actions = (
+    <>
+      <Button icon="check" label={t('actions.done')} onPress={stopRecording} />
+      <Button
+        variant="secondary"
+        icon="trash"
+        label={t('recorder.discard')}
+        onPress={cancelRecording}
+      />
+    </>
+  );
+
   return (
     <>
       <AttachButton
@@ -33,9 +46,13 @@ export function VoiceRecorderButton({onRecorded}) {
         onPress={startRecording}
       />
       {progress && (
-        <Sheet isVisible title={t('recorder.title')} onClose={stopRecording}>
-          <Card padding="xl">
-            <Column gap="lg">
+        <Sheet
+          isVisible
+          title={t('recorder.title')}
+          footer={actions}
+          onClose={stopRecording}>
+          <Card>
+            <Column gap="md">
               <Emblem icon="mic" />
               <Waveform levels={progress.levels} height={56} />
               <Column gap="none">
@@ -50,18 +67,6 @@ export function VoiceRecorderButton({onRecorded}) {
               </Column>
             </Column>
           </Card>
-          <Column>
-            <Button
-              icon="check"
-              label={t('actions.done')}
-              onPress={stopRecording}
-            />
-            <Button
-              variant="secondary"
-              label={t('recorder.discard')}
-              onPress={cancelRecording}
-            />
-          </Column>
         </Sheet>
       )}
     </>

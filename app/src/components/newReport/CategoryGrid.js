@@ -19,13 +19,18 @@ const styles = StyleSheet.create({
 });
 
 /** The report categories, as pictures that can be chosen without reading. */
-export function CategoryGrid({category, onChange}) {
+export function CategoryGrid({category, onChange, onLayout}) {
   const {t} = useTranslation('newReport');
 
   const columnStyle = useIsCompact() ? styles.half : styles.third;
 
   return (
-    <Row role="radiogroup" aria-label={t('title')} align="stretch" isWrapping>
+    <Row
+      role="radiogroup"
+      aria-label={t('title')}
+      align="stretch"
+      isWrapping
+      onLayout={onLayout}>
       {Object.entries(categoryIcons).map(([name, icon]) => {
         const color = name === category ? 'textAccent' : 'textPrimary';
         return (

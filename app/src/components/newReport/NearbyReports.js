@@ -1,8 +1,11 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useReportDraft} from '../../hooks/useReportDraft';
 import {
   useFollowReportMutation,
@@ -22,11 +25,14 @@ import {
 
 const maxVisibleCount = 2;
 
+const styles = StyleSheet.create({card: {gap: spacing.sm}});
+
 function NearbyReportCard({report, pin}) {
   const {t} = useTranslation('newReport');
   const {formatDistance, formatAge} = useFormat();
   const {getErrorText} = useErrorText();
   const {showToast} = useToast();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const {draft, discardDraft} = useReportDraft();
   const [followReport, {isLoading}] = useFollowReportMutation();
@@ -57,7 +63,7 @@ function NearbyReportCard({report, pin}) {
         };
 
   return (
-    <Card padding="md">
+    <Card padding="md" style={styles.card}>
       <Row gap="md">
         <Icon name="users" color="info" />
         <Column gap="none" isFlexible aria-live="polite">
@@ -73,8 +79,13 @@ function NearbyReportCard({report, pin}) {
             })}
           </Text>
         </Column>
-        <Button variant="text" isLoading={isLoading} {...action} />
+        {!isCompact && (
+          <Button variant="text" isLoading={isLoading} {...action} />
+        )}
       </Row>
+      {isCompact && (
+        <Button variant="secondary" isLoading={isLoading} {...action} />
+      )}
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('nearby.confirmTitle')}

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../hooks/useDevice';
 import {useDraftLocation} from '../../hooks/useDraftLocation';
 import {useErrorText} from '../../hooks/useErrorText';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useReportDraft} from '../../hooks/useReportDraft';
 import {
   findMissingPart,
@@ -29,8 +28,8 @@ export function ReportForm({sendError, onSend}) {
   const {haptics} = useDevice();
   const {draft, changeDraft} = useReportDraft();
   const draftLocation = useDraftLocation();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollRef = useRef(null);
+  const gridHeightRef = useRef(0);
   const [reportedPart, setReportedPart] = useState(null);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const missingPart = findMissingPart(draft);
@@ -48,8 +47,10 @@ export function ReportForm({sendError, onSend}) {
       return;
     }
     haptics.vibrate('warning');
-    if (missingPart === 'category' || missingPart === 'evidence') {
+    if (missingPart === 'category') {
       scrollRef.current.scrollTo({y: 0});
+    } else if (missingPart === 'evidence') {
+      scrollRef.current.scrollTo({y: gridHeightRef.current});
     } else {
       scrollRef.current.scrollToEnd();
     }
@@ -68,6 +69,7 @@ export function ReportForm({sendError, onSend}) {
         <FieldError message={getMissingText('location')} />
       )}
       <Button
+        icon="send"
         label={t('send')}
         disabled={isAddingPhoto}
         onPress={sendIfComplete}
@@ -79,7 +81,7 @@ export function ReportForm({sendError, onSend}) {
     <Screen
       title={t('title')}
       headerRight={hasContent(draft) && <ClearDraftButton />}
-      banner={!isKeyboardVisible && <OutboxBanner />}
+      banner={<OutboxBanner />}
       footer={footer}
       scrollRef={scrollRef}>
       {getMissingText('category') && (
@@ -88,6 +90,9 @@ export function ReportForm({sendError, onSend}) {
       <CategoryGrid
         category={draft.category}
         onChange={category => changeDraft({category})}
+        onLayout={({nativeEvent}) => {
+          gridHeightRef.current = nativeEvent.layout.height;
+        }}
       />
       <EvidenceFields
         onBusyChange={setIsAddingPhoto}

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {describeNotification} from '../../services/notifications';
 import {findLinkRoute} from '../../utils/links';
-import {Card, Column, IconTile, Row, Text} from '../base';
+import {Card, Column, Icon, IconTile, Row, Text} from '../base';
 
 const defaultIcon = {name: 'bell'};
 const kindIcons = {
@@ -28,6 +29,7 @@ export function NotificationRow({notification}) {
   const {t} = useTranslation('notifications');
   const navigation = useNavigation();
   const {formatAge} = useFormat();
+  const KindIcon = useIsCompact() ? Icon : IconTile;
   const {title, body, url} = describeNotification(notification, t);
   const route = findLinkRoute(url);
   const isUnread = !notification.readAt;
@@ -41,7 +43,7 @@ export function NotificationRow({notification}) {
       padding="md"
       onPress={openItem}>
       <Row gap="md" align="flex-start">
-        <IconTile {...(kindIcons[notification.kind] ?? defaultIcon)} />
+        <KindIcon {...(kindIcons[notification.kind] ?? defaultIcon)} />
         <Column gap="xs" isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary">{body}</Text>

@@ -3,6 +3,7 @@ import {sizes, spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOutboxItems} from '../../hooks/useOutboxItems';
 import {Icon, Text, Touchable} from '../base';
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
+    marginBottom: spacing.xs,
   },
 });
 
@@ -52,6 +54,7 @@ export function OutboxBanner() {
   const {t} = useTranslation('outbox');
   const {colors} = useTheme();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const description = describeOutbox(useOutboxItems(), useIsOnline());
 
   if (!description) {
@@ -65,7 +68,10 @@ export function OutboxBanner() {
       style={[styles.banner, {backgroundColor: colors[background]}]}
       {...(count > 0 && {onPress: () => navigation.navigate('Outbox')})}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="label" color={color} isFlexible>
+      <Text
+        variant={isCompact ? 'captionStrong' : 'label'}
+        color={color}
+        isFlexible>
         {t(`banner.${textKey}`, {count})}
       </Text>
       {count > 0 && <Icon name="chevron-right" size={18} color={color} />}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../hooks/useDevice';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {categoryIcons} from '../../utils/reports';
 import {Card, Column, Row, Text} from '../base';
 import {Thumbnail} from '../media/Thumbnail';
@@ -26,6 +27,8 @@ export function OutboxItemCard({item}) {
   const {files} = useDevice();
   const {formatDateTime} = useFormat();
   const {getErrorText} = useErrorText();
+  const isCompact = useIsCompact();
+  const badge = <UnsentBadge isRefused={Boolean(item.error)} />;
   const photo = item.photos?.[0];
 
   return (
@@ -41,9 +44,10 @@ export function OutboxItemCard({item}) {
           <Column gap="xs" isFlexible>
             <Text variant="bodyStrong">{getTitle(item, t)}</Text>
             <Text variant="caption">{formatDateTime(item.capturedAt)}</Text>
-            <UnsentBadge isRefused={Boolean(item.error)} />
+            {!isCompact && badge}
           </Column>
         </Row>
+        {isCompact && badge}
         {item.error && (
           <>
             <Text variant="secondary" color="textDanger">

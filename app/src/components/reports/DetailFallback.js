@@ -1,7 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import {Column, ErrorState, Screen, Skeleton} from '../base';
+import {Column, EmptyState, ErrorState, Screen, Skeleton} from '../base';
 
 const Lines = styled(Column)`
   padding: ${spacing.lg}px;
@@ -18,7 +19,24 @@ export function hasDetailData(query) {
 /** Report detail or Task detail while `query` is loading or has failed. */
 export function DetailFallback({title, query}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
 
+  if (query.error?.status === 404) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="search"
+          tone="warning"
+          title={t('errors:codes.not_found')}
+          action={{
+            label: t('actions.back'),
+            variant: 'secondary',
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </Screen>
+    );
+  }
   if (query.isError) {
     return (
       <Screen title={title}>

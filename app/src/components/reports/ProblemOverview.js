@@ -1,12 +1,17 @@
 import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {Column, Row, Text} from '../base';
 import {PhotoHero} from '../media/PhotoHero';
 import {VoicePlayer} from '../media/VoicePlayer';
 
 const Body = styled(Column)`
   padding: ${spacing.lg}px ${spacing.lg}px 0;
+`;
+
+const BadgeSlot = styled.View`
+  max-width: 100%;
 `;
 
 /** With an after-photo, the pair to compare comes first. */
@@ -27,6 +32,7 @@ function listPhotos({photoUrls, beforePhotoUrl, afterPhotoUrl}, t) {
  */
 export function ProblemOverview({report, badge, children}) {
   const {t} = useTranslation('media');
+  const isCompact = useIsCompact();
 
   return (
     <>
@@ -34,10 +40,10 @@ export function ProblemOverview({report, badge, children}) {
       <Body gap="md">
         <Column gap="xs">
           <Row justify="space-between" isWrapping>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
               {t(`categories.${report.category}`)}
             </Text>
-            {badge && <Column aria-live="polite">{badge}</Column>}
+            {badge && <BadgeSlot aria-live="polite">{badge}</BadgeSlot>}
           </Row>
           {report.description ? (
             <Text color="textSecondary">{report.description}</Text>

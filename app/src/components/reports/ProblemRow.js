@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {categoryIcons} from '../../utils/reports';
 import {Card, Column, Row, Text} from '../base';
 import {Thumbnail} from '../media/Thumbnail';
@@ -19,28 +20,38 @@ export function ProblemRow({
   children,
 }) {
   const {t} = useTranslation();
+  const isCompact = useIsCompact();
+  const badges = (
+    <Row gap="xs" isWrapping>
+      {children}
+    </Row>
+  );
 
   return (
     <Card padding="md" onPress={onPress}>
-      <Row gap="md">
-        <Thumbnail uri={thumbnailUrl} fallbackIcon={categoryIcons[category]} />
-        <Column gap="xs" isFlexible>
-          <Column gap="none">
-            <Row justify="space-between" align="baseline" gap="xs" isWrapping>
-              <Text variant="bodyStrong">{t(`categories.${category}`)}</Text>
-              {trailing}
-            </Row>
-            {address ? (
-              <Text variant="caption" numberOfLines={1}>
-                {address}
-              </Text>
-            ) : null}
+      <Column>
+        <Row gap="md">
+          <Thumbnail
+            uri={thumbnailUrl}
+            fallbackIcon={categoryIcons[category]}
+          />
+          <Column gap="xs" isFlexible>
+            <Column gap="none">
+              <Row justify="space-between" align="baseline" gap="xs" isWrapping>
+                <Text variant="bodyStrong">{t(`categories.${category}`)}</Text>
+                {trailing}
+              </Row>
+              {address ? (
+                <Text variant="caption" numberOfLines={2}>
+                  {address}
+                </Text>
+              ) : null}
+            </Column>
+            {!isCompact && badges}
           </Column>
-          <Row gap="xs" isWrapping>
-            {children}
-          </Row>
-        </Column>
-      </Row>
+        </Row>
+        {isCompact && badges}
+      </Column>
     </Card>
   );
 }

@@ -3,6 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useErrorText} from '../../hooks/useErrorText';
 import {Button, ConfirmDialog, Notice, useToast} from '../base';
 
+const actionIcons = {
+  withdraw: 'undo-2',
+  reopen: 'rotate-ccw',
+  unfollow: 'bell-off',
+};
+
 /**
  * A button that runs a report mutation after a confirmation. A failure is shown
  * in the dialog, which keeps what was typed in `children`.
@@ -49,6 +55,7 @@ export function ReportActionButton({
     <>
       <Button
         variant="secondary"
+        icon={actionIcons[action]}
         label={label ?? t(`${action}.button`)}
         onPress={() => setIsConfirming(true)}
       />

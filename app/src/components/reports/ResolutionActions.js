@@ -48,6 +48,7 @@ function ConfirmButton({report}) {
 
   return (
     <Button
+      icon="check"
       label={t('verify.yes')}
       isLoading={isLoading}
       onPress={confirmFix}

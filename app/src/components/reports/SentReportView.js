@@ -8,10 +8,11 @@ import {
 } from '../../store/reportsApi';
 import {canReopen} from '../../utils/reports';
 import {Screen, StaleNotice} from '../base';
+import {AddressButton} from './AddressButton';
 import {DetailFallback, hasDetailData} from './DetailFallback';
 import {ProblemOverview} from './ProblemOverview';
 import {ReportActionButton} from './ReportActionButton';
-import {ReportLocation} from './ReportLocation';
+import {ReportMap} from './ReportMap';
 import {ReportNotices} from './ReportNotices';
 import {ReportStatusBadge} from './ReportStatusBadge';
 import {ReportTimeline} from './ReportTimeline';
@@ -72,15 +73,9 @@ export function SentReportView({reportId}) {
         badge={<ReportStatusBadge report={report} />}>
         <StaleNotice query={query} />
         <ReportNotices report={report} nowMs={nowMs} />
+        <AddressButton report={report} />
         <ReportTimeline report={report} />
-        <ReportLocation
-          report={report}
-          subtitle={
-            report.address.includes(report.zoneName)
-              ? undefined
-              : report.zoneName
-          }
-        />
+        <ReportMap report={report} />
       </ProblemOverview>
     </Screen>
   );

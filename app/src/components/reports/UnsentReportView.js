@@ -5,9 +5,10 @@ import {useErrorText} from '../../hooks/useErrorText';
 import {useMyReports} from '../../hooks/useMyReports';
 import {Notice, Screen} from '../base';
 import {RefusedItemActions} from '../outbox/RefusedItemActions';
+import {AddressButton} from './AddressButton';
 import {DetailFallback} from './DetailFallback';
 import {ProblemOverview} from './ProblemOverview';
-import {ReportLocation} from './ReportLocation';
+import {ReportMap} from './ReportMap';
 import {ReportStatusBadge} from './ReportStatusBadge';
 
 /** Report detail for the outbox item `itemId`. It becomes the server's report once that is sent. */
@@ -59,7 +60,8 @@ export function UnsentReportView({itemId}) {
             message={t('saved.message')}
           />
         )}
-        <ReportLocation report={report} />
+        <AddressButton report={report} />
+        <ReportMap report={report} />
       </ProblemOverview>
     </Screen>
   );

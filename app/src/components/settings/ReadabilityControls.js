@@ -1,5 +1,6 @@
-import {textScales} from '@saaf/design-tokens';
+import {spacing, textScales} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDisplaySettings} from '../../hooks/useDisplaySettings';
 import {useIsCompact} from '../../hooks/useIsCompact';
 import {ChoiceTile, Column, ListRow, Row, SwitchRow, Text} from '../base';
@@ -10,6 +11,8 @@ const sampleVariants = {
   largest: 'title',
 };
 
+const styles = StyleSheet.create({options: {marginVertical: spacing.xs}});
+
 /** The high-contrast switch and the text-size choice. Both apply at once. */
 export function ReadabilityControls({isPadded}) {
   const {t} = useTranslation();
@@ -17,7 +20,11 @@ export function ReadabilityControls({isPadded}) {
   const isCompact = useIsCompact();
 
   const sizeOptions = (
-    <Row role="radiogroup" aria-label={t('display.textSize')} gap="xs">
+    <Row
+      role="radiogroup"
+      aria-label={t('display.textSize')}
+      gap="xs"
+      style={styles.options}>
       {Object.keys(textScales).map(size => (
         <ChoiceTile
           key={size}

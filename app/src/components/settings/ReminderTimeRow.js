@@ -4,12 +4,16 @@ import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {changeProfile} from '../../store/sessionThunks';
 import {ChoiceTile, ListRow, Row, Sheet, Text} from '../base';
 
 const hours = Array.from({length: 24}, (_, hour) => hour);
 
-const styles = StyleSheet.create({tile: {flexBasis: '30%', flexGrow: 1}});
+const styles = StyleSheet.create({
+  third: {flexBasis: '30%', flexGrow: 1},
+  half: {flexBasis: '45%', flexGrow: 1},
+});
 
 /** Shows the reminder hour, and opens a sheet to change it. */
 export function ReminderTimeRow() {
@@ -17,6 +21,7 @@ export function ReminderTimeRow() {
   const {formatTimeOfDay} = useFormat();
   const dispatch = useDispatch();
   const {reminderHour} = useCurrentUser();
+  const isCompact = useIsCompact();
   const [isChoosing, setIsChoosing] = useState(false);
   const formatHour = hour => formatTimeOfDay(`${hour}:00`);
 
@@ -43,7 +48,7 @@ export function ReminderTimeRow() {
               key={hour}
               label={formatHour(hour)}
               isSelected={hour === reminderHour}
-              style={styles.tile}
+              style={isCompact ? styles.half : styles.third}
               onPress={() => saveHour(hour)}>
               <Text variant="label" align="center">
                 {formatHour(hour)}

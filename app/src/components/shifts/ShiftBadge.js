@@ -7,7 +7,7 @@ import {useShifts} from '../../hooks/useShifts';
 import {Badge, Touchable} from '../base';
 
 const Target = styled(Touchable)`
-  max-width: 70%;
+  flex-shrink: 1;
   min-height: ${sizes.touchTarget}px;
   justify-content: center;
 `;

@@ -20,7 +20,7 @@ export function ShiftRow({
         />
         <Column gap="xs" isFlexible>
           <Column gap="none">
-            <Row justify="space-between" align="baseline">
+            <Row justify="space-between" align="baseline" gap="xs" isWrapping>
               <Text variant="bodyStrong">{formatDay(startAt)}</Text>
               {endAt && (
                 <Text variant="label">

@@ -7,29 +7,31 @@ export function ShiftStatusCard({openShift, nowMs}) {
   const {t} = useTranslation('shifts');
   const {formatTime, formatDuration} = useFormat();
 
+  if (!openShift) {
+    return (
+      <Card>
+        <Column>
+          <Row>
+            <Icon name="clock" color="textSecondary" />
+            <Text variant="subheading">{t('offShift')}</Text>
+          </Row>
+          <Text variant="secondary">{t('locationNote')}</Text>
+        </Column>
+      </Card>
+    );
+  }
   return (
-    <Card tone={openShift ? 'selected' : 'default'}>
+    <Card tone="selected">
       <Row gap="lg">
-        {openShift ? (
-          <Column gap="xs" isFlexible>
-            <Text variant="secondary" color="textPrimary">
-              {t('onShiftSince', {time: formatTime(openShift.startAt)})}
-            </Text>
-            <Text variant="title">
-              {formatDuration((nowMs - Date.parse(openShift.startAt)) / 1000)}
-            </Text>
-          </Column>
-        ) : (
-          <Column gap="xs" isFlexible>
-            <Text variant="heading">{t('offShift')}</Text>
-            <Text variant="secondary">{t('locationNote')}</Text>
-          </Column>
-        )}
-        <Icon
-          name={openShift ? 'timer' : 'clock'}
-          size={36}
-          color={openShift ? 'textAccent' : 'textSecondary'}
-        />
+        <Column gap="xs" isFlexible>
+          <Text variant="secondary" color="textPrimary">
+            {t('onShiftSince', {time: formatTime(openShift.startAt)})}
+          </Text>
+          <Text variant="title">
+            {formatDuration((nowMs - Date.parse(openShift.startAt)) / 1000)}
+          </Text>
+        </Column>
+        <Icon name="timer" size={36} color="textAccent" />
       </Row>
     </Card>
   );

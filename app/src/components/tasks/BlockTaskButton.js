@@ -42,10 +42,22 @@ export function BlockTaskButton({disabled, onBlock}) {
     setHasTried(false);
   }
 
+  const footer = (
+    <>
+      {hasTried && !reason && <FieldError message={t('block.reasonMissing')} />}
+      <Button
+        icon="send"
+        label={t('block.confirm')}
+        onPress={blockIfComplete}
+      />
+    </>
+  );
+
   return (
     <>
       <Button
         variant="secondary"
+        icon="ban"
         label={t('block.button')}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
@@ -53,6 +65,7 @@ export function BlockTaskButton({disabled, onBlock}) {
       <Sheet
         isVisible={isOpen}
         title={t('block.title')}
+        footer={footer}
         onClose={() => setIsOpen(false)}>
         <ListGroup>
           {Object.entries(reasonIcons).map(([name, icon]) => (
@@ -65,11 +78,9 @@ export function BlockTaskButton({disabled, onBlock}) {
             />
           ))}
         </ListGroup>
-        {hasTried && !reason && (
-          <FieldError message={t('block.reasonMissing')} />
-        )}
         {needsNote && (
           <TextField
+            autoFocus
             label={t('block.note')}
             value={note}
             maxLength={constraints.BlockTaskInput.note.maxLength}
@@ -80,7 +91,6 @@ export function BlockTaskButton({disabled, onBlock}) {
             onChangeText={setNote}
           />
         )}
-        <Button label={t('block.confirm')} onPress={blockIfComplete} />
       </Sheet>
     </>
   );

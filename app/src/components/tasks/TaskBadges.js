@@ -1,3 +1,4 @@
+import {secondsInDay} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {Badge} from '../base';
@@ -31,7 +32,7 @@ export function TaskStatusBadge({task: {status, isWaiting, refusedItems}}) {
   ) : null;
 }
 
-/** The time until or since `dueAt`, in whole hours from one hour up. */
+/** The time until or since `dueAt`, in whole hours from one hour up. The last day is a warning. */
 export function DueBadge({dueAt, nowMs}) {
   const {t} = useTranslation('tasks');
   const {formatDuration} = useFormat();
@@ -44,6 +45,10 @@ export function DueBadge({dueAt, nowMs}) {
   return remainingSeconds < 0 ? (
     <Badge label={t('overdue', {duration})} icon="clock-alert" tone="danger" />
   ) : (
-    <Badge label={t('dueIn', {duration})} icon="clock" tone="warning" />
+    <Badge
+      label={t('dueIn', {duration})}
+      icon="clock"
+      tone={remainingSeconds < secondsInDay ? 'warning' : 'neutral'}
+    />
   );
 }

@@ -1,60 +1,22 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from 'styled-components/native';
 import {useDevice} from '../../hooks/useDevice';
-import {useFormat} from '../../hooks/useFormat';
 import {useIsCompact} from '../../hooks/useIsCompact';
-import {usePosition} from '../../hooks/usePosition';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useTaskActions} from '../../hooks/useTaskActions';
-import {getDistanceMeters} from '../../utils/geo';
-import {getRegionAround} from '../../utils/mapRegion';
-import {isTaskEnded, maxStartDistanceMeters} from '../../utils/tasks';
+import {isTaskEnded} from '../../utils/tasks';
 import {Column, Screen, StaleNotice} from '../base';
 import {ProblemOverview} from '../reports/ProblemOverview';
-import {ReportLocation} from '../reports/ReportLocation';
 import {CompletionFields} from './CompletionFields';
 import {DueBadge, TaskStatusBadge} from './TaskBadges';
 import {TaskFooter} from './TaskFooter';
+import {TaskLocation} from './TaskLocation';
 import {
   hasStepObstacle,
   StepObstacleNotices,
   TaskStatusNotices,
 } from './TaskNotices';
-
-const mapMarginMeters = 130;
-
-/** Beyond this distance the map shows the task alone. */
-const maxRouteMeters = 3000;
-
-function TaskLocation({report}) {
-  const {t} = useTranslation('tasks');
-  const {formatDistance} = useFormat();
-  const {colors} = useTheme();
-  const position = usePosition({shouldPrompt: false});
-  const lastFix = position.status === 'denied' ? null : position.lastFix;
-  const distanceMeters = lastFix
-    ? getDistanceMeters(lastFix, report)
-    : Infinity;
-  const route = distanceMeters <= maxRouteMeters ? [lastFix, report] : [report];
-
-  return (
-    <ReportLocation
-      report={report}
-      subtitle={
-        lastFix && t('distance', {distance: formatDistance(distanceMeters)})
-      }
-      region={getRegionAround(route, mapMarginMeters)}
-      circle={{
-        lat: report.lat,
-        lon: report.lon,
-        radiusM: maxStartDistanceMeters,
-      }}
-      line={route.length > 1 ? {points: route, color: colors.info} : undefined}
-      userPosition={lastFix ?? undefined}
-    />
-  );
-}
+import {TaskSteps} from './TaskSteps';
 
 /** Task detail once the `query` of `useTask` has data. */
 export function TaskView({query}) {
@@ -100,6 +62,12 @@ export function TaskView({query}) {
         {isCompact && dueBadge}
         <StaleNotice query={query} />
         <TaskStatusNotices task={task} />
+        {isActive && (
+          <TaskSteps
+            hasBeforePhoto={task.status === 'started'}
+            hasAfterPhoto={Boolean(draftPhoto)}
+          />
+        )}
         {draftPhoto && <CompletionFields task={task} actions={actions} />}
         <TaskLocation report={task.report} />
         {isActive && hasStepObstacle(actions) && (

@@ -65,7 +65,10 @@ function AlertProgress({seconds, center, onCancel}) {
 
   return (
     <Screen footer={actions}>
-      <Column gap="lg" justify="center" style={styles.progress}>
+      <Column
+        gap={isCompact ? 'sm' : 'lg'}
+        justify="center"
+        style={styles.progress}>
         <Column gap="xs">
           <Text
             role="heading"

@@ -50,7 +50,7 @@ function NoFacilities({filters, onClearFilters}) {
 export function FacilitiesScreen({navigation}) {
   const {t} = useTranslation('facilities');
   const {map} = useDevice();
-  const [view, setView] = useState('map');
+  const [chosenView, setChosenView] = useState(null);
   const [filters, setFilters] = useState({});
   const {status, position, refresh} = useApproximatePosition();
   const {query, items} = useNearbyQuery(
@@ -58,6 +58,8 @@ export function FacilitiesScreen({navigation}) {
     filters,
     position,
   );
+  // Without a position the map has no useful center, and the list is sorted by name.
+  const view = chosenView ?? (status === 'denied' ? 'list' : 'map');
   const mapCenter = position ?? items[0];
   const openFacility = useCallback(
     facility =>
@@ -84,7 +86,7 @@ export function FacilitiesScreen({navigation}) {
     <Screen
       title={t('title')}
       headerRight={
-        map.isAvailable && <ViewSwitch view={view} onChange={setView} />
+        map.isAvailable && <ViewSwitch view={view} onChange={setChosenView} />
       }
       isScrollable={false}
       isPadded={false}>

@@ -86,6 +86,7 @@ export function RateFacilityScreen({navigation, route}) {
     <>
       {error && <FieldError message={getErrorText(error)} />}
       <Button
+        icon="send"
         label={t('rating.send')}
         isLoading={isSubmitting}
         disabled={isAddingPhoto}

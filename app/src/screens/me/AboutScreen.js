@@ -30,7 +30,7 @@ function CitationRow({citation: {title, issuer, publishedOn, reference}}) {
   const isWebPage = /^https?:\/\//i.test(reference);
   const subtitle = [issuer, formatDate(publishedOn), !isWebPage && reference]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 
   return (
     <ListRow
@@ -74,7 +74,6 @@ export function AboutScreen({navigation}) {
           <ListRow
             icon="mail"
             title={t('about.contact')}
-
             {...externalLinkProps}
             onPress={() => openUrl(`mailto:${supportEmail}`)}
           />

@@ -32,7 +32,7 @@ export function SettingsScreen({navigation}) {
 
   return (
     <Screen title={t('settings.title')}>
-      <Column gap="xl">
+      <Column gap="lg">
         <Section title={t('display.language')}>
           <LanguagePicker />
         </Section>

@@ -2,7 +2,7 @@ import {spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {Button, EmptyState, Screen, Text} from '../../components/base';
+import {Button, EmptyState, Notice, Screen} from '../../components/base';
 import {OutboxItemCard} from '../../components/outbox/OutboxItemCard';
 import {useOutboxItems} from '../../hooks/useOutboxItems';
 import {useRuntime} from '../../hooks/useRuntime';
@@ -48,7 +48,11 @@ export function OutboxScreen() {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           hasWaitingItems ? (
-            <Text variant="secondary">{t('waitingMessage')}</Text>
+            <Notice
+              icon="shield-check"
+              tone="accent"
+              message={t('waitingMessage')}
+            />
           ) : null
         }
         ListEmptyComponent={

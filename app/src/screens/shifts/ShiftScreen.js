@@ -56,7 +56,9 @@ export function ShiftScreen() {
   );
   const header = (
     <>
-      <ShiftStatusCard openShift={openShift} nowMs={nowMs} />
+      {(openShift || query.currentData) && (
+        <ShiftStatusCard openShift={openShift} nowMs={nowMs} />
+      )}
       <SectionHeader variant="label" title={t('history')} />
     </>
   );

@@ -42,7 +42,7 @@ const channelInputProps = {
 
 const styles = StyleSheet.create({
   intro: {marginVertical: spacing.md},
-  emergencyButton: {minHeight: sizes.touchTarget, maxWidth: '62%'},
+  emergencyButton: {minHeight: sizes.touchTarget, maxWidth: '67%'},
   channelSwitch: {alignSelf: 'flex-start'},
 });
 

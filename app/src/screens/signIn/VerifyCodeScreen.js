@@ -14,6 +14,7 @@ import {CodeInput} from '../../components/signIn/CodeInput';
 import {useCodeRequest} from '../../hooks/useCodeRequest';
 import {useCountdown} from '../../hooks/useCountdown';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useVerifyOtpMutation} from '../../store/accountApi';
 
@@ -44,6 +45,7 @@ export function VerifyCodeScreen({navigation, route}) {
   const {getErrorText} = useErrorText();
   const {showToast} = useToast();
   const {signIn} = useRuntime();
+  const isCompact = useIsCompact();
   const resend = useCodeRequest();
   const [verifyOtp, {isLoading}] = useVerifyOtpMutation();
   const [code, setCode] = useState('');
@@ -97,10 +99,15 @@ export function VerifyCodeScreen({navigation, route}) {
         />
       }>
       <Column gap="lg">
-        <Emblem
-          icon={destination.includes('@') ? 'mail' : 'message-square-text'}
-        />
-        <Text color="textSecondary" align="center">
+        {!isCompact && (
+          <Emblem
+            icon={destination.includes('@') ? 'mail' : 'message-square-text'}
+          />
+        )}
+        <Text
+          variant={isCompact ? 'secondary' : 'body'}
+          color="textSecondary"
+          align="center">
           {t('code.sentTo', {destination})}
         </Text>
         <CodeInput

@@ -8,6 +8,7 @@ import {
 import {OutboxBanner} from '../../components/outbox/OutboxBanner';
 import {ShiftBadge} from '../../components/shifts/ShiftBadge';
 import {TaskRow} from '../../components/tasks/TaskRow';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useTasks} from '../../hooks/useTasks';
 
@@ -16,6 +17,7 @@ export function TaskListScreen() {
   const {t} = useTranslation('tasks');
   const {query, assigned, open} = useTasks();
   const nowMs = useServerNow();
+  const isCompact = useIsCompact();
   const sections = [
     {key: 'assigned', title: t('assigned'), icon: 'pin', data: assigned},
     {key: 'open', title: t('open'), data: open},
@@ -24,7 +26,7 @@ export function TaskListScreen() {
   return (
     <Screen
       title={t('title')}
-      headerRight={<ShiftBadge />}
+      headerRight={!isCompact && <ShiftBadge />}
       banner={<OutboxBanner />}
       isScrollable={false}
       isPadded={false}>
@@ -33,11 +35,14 @@ export function TaskListScreen() {
         sections={sections}
         renderItem={({item}) => <TaskRow task={item} nowMs={nowMs} />}
         header={
-          <PermissionNotice
-            permission="location"
-            title={t('locationDenied.title')}
-            message={t('locationDenied.message')}
-          />
+          <>
+            {isCompact && <ShiftBadge />}
+            <PermissionNotice
+              permission="location"
+              title={t('locationDenied.title')}
+              message={t('locationDenied.message')}
+            />
+          </>
         }
         empty={
           <EmptyState

@@ -1,0 +1,127 @@
+import {captureVariants, openCapturePhone} from '../support/capturePhone';
+import {setHomeArea} from '../support/cityServices';
+import {expect, test} from '../support/fixtures';
+
+const unavailableResponse = {status: 503, json: {code: 'unavailable'}};
+
+/** Holds the page's API requests until the returned function is called. */
+async function holdRequests(page, server) {
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(`${server.apiUrl}/**`, async route => {
+    await released;
+    await route.fallback();
+  });
+  return releaseRequests;
+}
+
+function failRequests(page, server) {
+  return page.route(`${server.apiUrl}/**`, route =>
+    route.fulfill(unavailableResponse),
+  );
+}
+
+/** Opens each of the citizen's screens that loads data, and calls `captureScreen` with its name. */
+async function visitCitizenScreens(
+  {phone, press, pressRow, openTab},
+  city,
+  captureScreen,
+) {
+  await phone.signIn(await setHomeArea(city));
+  await captureScreen('home');
+  for (const name of ['facilities', 'schedule']) {
+    await openTab(name);
+    await captureScreen(name);
+  }
+  await openTab('me');
+  for (const [name, key] of [
+    ['my-reports', 'reports:title'],
+    ['notifications', 'notifications:title'],
+  ]) {
+    await pressRow(key);
+    await captureScreen(name);
+    await press('common:actions.back');
+  }
+  await phone.openLink(`saaf://reports/${(await city.addReport()).id}`);
+  await captureScreen('report');
+}
+
+async function visitWorkerScreens({phone, openTab}, city, captureScreen) {
+  await phone.signIn(city.worker);
+  await captureScreen('tasks');
+  await openTab('shift');
+  await captureScreen('shifts');
+}
+
+for (const variant of Object.keys(captureVariants)) {
+  test.describe(variant, () => {
+    for (const [role, visitScreens] of [
+      ['citizen', visitCitizenScreens],
+      ['worker', visitWorkerScreens],
+    ]) {
+      test(`Loading screens of a ${role}`, async ({
+        server,
+        city,
+        openPhone,
+      }) => {
+        const app = await openCapturePhone(openPhone, variant, {
+          position: city.center,
+        });
+        await holdRequests(app.page, server);
+
+        await visitScreens(app, city, name =>
+          app.captureSkeleton(`${name}-loading`),
+        );
+      });
+
+      test(`Failed screens of a ${role}`, async ({server, city, openPhone}) => {
+        const app = await openCapturePhone(openPhone, variant, {
+          position: city.center,
+        });
+        await failRequests(app.page, server);
+
+        await visitScreens(app, city, name =>
+          app.capture(`${name}-error`, 'common:states.errorTitle'),
+        );
+      });
+    }
+
+    test('Sending a report', async ({server, city, openPhone}) => {
+      const {page, press, choose, openTab, capture, captureToast, waitForText} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.citizen,
+          position: city.center,
+        });
+
+      await openTab('report');
+      await press('media:camera');
+      await choose('common:categories.garbage_pile');
+      await waitForText('newReport:location.movePin');
+      const releaseRequests = await holdRequests(page, server);
+      await press('newReport:send');
+      await capture('new-report-sending', 'newReport:sending');
+      releaseRequests();
+      await captureToast('report-sent', 'newReport:sent');
+    });
+
+    test('Sending a rating', async ({server, city, openPhone}) => {
+      const facility = await city.addFacility();
+      const {phone, page, press, choose, capture, captureToast, save} =
+        await openCapturePhone(openPhone, variant, {
+          session: city.citizen,
+          position: city.center,
+        });
+
+      await phone.openLink(`saaf://facilities/${facility.id}`);
+      await capture('facility-unrated', 'facilities:comments.empty');
+      await press('facilities:detail.rate');
+      await choose('facilities:rating.stars.2');
+      const releaseRequests = await holdRequests(page, server);
+      await press('facilities:rating.send');
+      await expect(page.locator('[aria-busy="true"]')).toBeVisible();
+      await save('rate-sending');
+      releaseRequests();
+      await captureToast('rate-sent', 'facilities:rating.sent');
+    });
+  });
+}
