@@ -130,3 +130,20 @@ test('a flagged comment is marked as flagged', async ({city, openPhone}) => {
 
   await expect(getVisibleText(page, 'Flagged')).toBeVisible();
 });
+
+test('Send rating waits for a photo that is being added', async ({
+  city,
+  openPhone,
+}) => {
+  const {page} = await openFacilityLink(
+    {city, openPhone},
+    await city.addFacility(),
+  );
+  await getButton(page, 'Rate').click();
+  // The preview's camera fetches its picture, so an unanswered request keeps the photo pending.
+  await page.route('**/illustration?*', () => {});
+
+  await getButton(page, 'Camera').click();
+
+  await expect(getButton(page, 'Send rating')).toBeDisabled();
+});

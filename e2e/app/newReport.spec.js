@@ -186,3 +186,40 @@ test('"Me too" follows a nearby report without showing its text or photo', async
   const {items} = await city.citizen.api.listMyReports();
   expect(items).toMatchObject([{id: report.id, isFollowing: true}]);
 });
+
+test('the description stays above the keyboard of a small phone', async ({
+  city,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    session: city.citizen,
+    position: city.center,
+    width: 320,
+    display: {textSize: 'largest'},
+  });
+  const description = phone.page.getByLabel('Add details (optional)');
+  await openTab(phone.page, 'Report');
+  await description.click();
+
+  await phone.setKeyboardVisible(true);
+
+  await expect(description).toBeInViewport({ratio: 1});
+});
+
+test('a missing photo is pointed out in view on a small phone', async ({
+  city,
+  openPhone,
+}) => {
+  const {page} = await openPhone({
+    session: city.citizen,
+    position: city.center,
+    width: 320,
+    display: {textSize: 'largest'},
+  });
+  await openTab(page, 'Report');
+  await page.getByRole('radio', {name: 'Garbage pile'}).click();
+
+  await getButton(page, 'Send report').click();
+
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+});

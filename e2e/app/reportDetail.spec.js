@@ -141,3 +141,17 @@ test('the viewer pages through the photos of a report', async ({
     page.getByRole('img', {name: 'Photo', exact: true}).locator('img'),
   ).toHaveAttribute('src', photoUrls[1]);
 });
+
+test('the address hands the report position to the map app', async ({
+  city,
+  openPhone,
+}) => {
+  const report = await city.addReport();
+  const phone = await openReport(openPhone, city, report);
+
+  await getButton(phone.page, `${report.address} Directions`).click();
+
+  await expect
+    .poll(() => phone.getOpenedLinks())
+    .toEqual([expect.stringContaining(`${report.lat},${report.lon}`)]);
+});

@@ -285,16 +285,45 @@ for (const variant of Object.keys(captureVariants)) {
       await save('task-denied');
     });
 
+    test("The seeded citizen's reports", async ({server, openPhone}) => {
+      const session = await server.signIn('citizen@example.test');
+      const {page, t, press, choose, openTab, capture} = await openCapturePhone(
+        openPhone,
+        variant,
+        {session},
+      );
+
+      await getVisibleText(page, t('reports:verify.question')).first().click();
+      await capture('seeded-report-resolved', 'reports:verify.yes');
+      await press('common:actions.back');
+      await openTab('report');
+      await choose('common:categories.garbage_pile');
+      await press('media:camera');
+      await capture('seeded-new-report', 'newReport:location.movePin');
+    });
+
     test("The seeded worker's tasks and shifts", async ({
       server,
       openPhone,
     }) => {
       const session = await server.signIn('worker@example.test');
-      const {openTab, capture} = await openCapturePhone(openPhone, variant, {
-        session,
-      });
+      const {page, t, press, openTab, capture} = await openCapturePhone(
+        openPhone,
+        variant,
+        {session},
+      );
 
       await capture('tasks', 'tasks:assigned');
+      await getVisibleText(page, t('common:categories.garbage_pile'))
+        .first()
+        .click();
+      await capture('seeded-task', 'tasks:steps.start');
+      await press('common:actions.back');
+      await getVisibleText(page, t('common:categories.overflowing_bin'))
+        .first()
+        .click();
+      await capture('seeded-task-open', 'tasks:steps.accept');
+      await press('common:actions.back');
       await openTab('shift');
       await capture('shifts', 'shifts:history');
     });

@@ -22,7 +22,7 @@ export function ScreenHeader({title, subtitle, headerRight}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
-  const rootVariant = useIsCompact() ? 'heading' : 'title';
+  const rootVariant = useIsCompact() ? 'subheading' : 'title';
   const hasBackButton = useNavigationState(
     state => state.routes[0].key !== route.key,
   );
