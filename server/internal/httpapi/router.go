@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
@@ -46,7 +47,12 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	router.MethodNotAllowed(respondWith(apperror.KindMethodNotAllowed, "this path has no operation with this method"))
 	router.Method(http.MethodGet, "/live", options.Live)
 
-	compressed := router.With(func(next http.Handler) http.Handler { return gzhttp.GzipHandler(next) })
+	// At the default level, compression took 29% of the server's CPU time for a list of facilities.
+	compress, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed))
+	if err != nil {
+		return nil, err
+	}
+	compressed := router.With(func(next http.Handler) http.Handler { return compress(next) })
 	for pattern, handler := range options.Routes {
 		compressed.With(defaultLimits.enforce).Handle(pattern, handler)
 	}
