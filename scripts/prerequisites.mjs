@@ -11,11 +11,16 @@ export function exitWithError(message) {
   process.exit(1);
 }
 
+/** Ends the process unless `command`, which `productName` provides, is on PATH. */
+export function requireCommand(command, productName) {
+  if (!which.sync(command, {nothrow: true})) {
+    exitWithError(`${command} is not on PATH. Install ${productName}.`);
+  }
+}
+
 /** Ends the process unless `go` is on PATH. */
 export function requireGo() {
-  if (!which.sync('go', {nothrow: true})) {
-    exitWithError('Go is not on PATH. Install Go 1.26 or later.');
-  }
+  requireCommand('go', 'Go 1.26 or later');
 }
 
 /** Returns CHROMIUM_PATH or the browser on PATH; ends the process without one. */

@@ -4,7 +4,7 @@ import {execFileSync} from 'node:child_process';
 import {resolve} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import concurrently from 'concurrently';
-import {exitWithError, requireGo} from './prerequisites.mjs';
+import {exitWithError, requireGo} from '../scripts/prerequisites.mjs';
 
 const host = '127.0.0.1';
 const portOffset = Number(process.env.PORT_OFFSET ?? 0);
