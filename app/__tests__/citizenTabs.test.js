@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fixReceived} from '../src/store/locationSlice';
 import {ProblemResponse} from './support/createFakeServer';
 import {buildFacility} from './support/cityFactories';
 import {flushUpdates, pressControl} from './support/interactions';
@@ -31,6 +32,20 @@ describe('Facilities', () => {
     expect(
       server.getRequests('listFacilities').at(-1).query.lat,
     ).toBeUndefined();
+  });
+
+  test('with location off, distances are said to be from the last fix', async () => {
+    const {store} = await renderApp({
+      state: {locationMode: 'off'},
+      handlers: {listFacilities},
+    });
+    act(() => {
+      store.dispatch(fixReceived({lat: 21.16, lon: 79.09, accuracyM: 8}));
+    });
+
+    await pressControl('tab', 'Facilities');
+
+    expect(await screen.findByText(/last known/)).toBeOnTheScreen();
   });
 
   test('without a map, only the list is offered', async () => {

@@ -128,6 +128,17 @@ test('"Alert sent" appears only once the gateway has accepted the SMS', async ()
   expect(screen.getByText('Alert sent')).toBeOnTheScreen();
 });
 
+test.each(['Near Center', 'Today, 10:00 am', 'Internet'])(
+  'a sent alert shows "%s"',
+  async expected => {
+    await openHome({handlers: {createAlert: sentAlert}});
+
+    await raiseAlert();
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 test('the composer opens 15 s after the countdown if delivery is still pending', async () => {
   const {getMessages} = await openHome({
     handlers: {createAlert: pendingAlert, getAlert: pendingAlert},

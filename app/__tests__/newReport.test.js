@@ -98,6 +98,25 @@ test('a recording stops itself at 120 s and is kept', async () => {
   expect(screen.getByText('2:00')).toBeOnTheScreen();
 });
 
+test('a voice note hides the description field', async () => {
+  await openNewReport();
+  await pressButton('Speak instead');
+  await advanceTime(3000);
+
+  await pressButton('Done');
+  await findButton('Play voice note');
+
+  expect(screen.queryByPlaceholderText('Add details (optional)')).toBeNull();
+});
+
+test('the description is limited to 1,000 characters', async () => {
+  await openNewReport();
+
+  const field = screen.getByPlaceholderText('Add details (optional)');
+
+  expect(field).toHaveProp('maxLength', 1000);
+});
+
 test('a denied microphone hides Speak instead', async () => {
   await openNewReport({state: {permissions: {microphone: 'denied'}}});
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildUser, renderApp} from './support/renderApp';
 import {buildTask, getPointNorth} from './support/reportFactories';
 
@@ -79,6 +80,26 @@ test('an after-photo beyond 100 m warns of the review', async () => {
   expect(
     await screen.findByText('Photo taken 300 m from the task'),
   ).toBeOnTheScreen();
+});
+
+test('blocking needs a reason', async () => {
+  await openTask();
+  await pressButton('Mark as blocked');
+
+  await pressButton('Tell my supervisor');
+
+  expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
+});
+
+test('VoiceOver announces a Start that is too far away', async () => {
+  await openTask({position: getPointNorth(500)});
+
+  await pressButton('Start');
+
+  await screen.findByText('You are 500 m away');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'You are 500 m away',
+  );
 });
 
 test('blocking for another reason needs a note', async () => {

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {
@@ -7,24 +6,10 @@ import {
   draftFixReceived,
   selectReportDraft,
 } from '../store/reportDraftSlice';
-import {useReverseGeocodeQuery} from '../store/reportsApi';
 import {isLocationExpired} from '../utils/reportDraft';
 import {useAppActive} from './useAppActive';
+import {usePinAddress} from './usePinAddress';
 import {usePosition} from './usePosition';
-
-/** Returns the `address` of `pin` if it is known, and the `coverageError` if no zone covers it. */
-export function usePinAddress(pin) {
-  const {currentData, error, isFetching} = useReverseGeocodeQuery(
-    pin ?? skipToken,
-  );
-  const isUncovered =
-    Boolean(pin) && !isFetching && error?.code === 'outside_coverage';
-
-  return {
-    address: currentData?.address,
-    coverageError: isUncovered ? error : undefined,
-  };
-}
 
 /**
  * Gives the report draft a location while its screen is visible.

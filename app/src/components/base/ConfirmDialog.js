@@ -1,10 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {useErrorText} from '../../hooks/useErrorText';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {Button} from './Button';
+import {Notice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
-/** Asks before an action that cannot be undone. `children` appear between the message and the buttons. */
+/**
+ * Asks before an action that cannot be undone. `children`, and the API `error` of a failed
+ * confirmation, appear between the message and the buttons.
+ */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -13,11 +18,13 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
+  error,
   onConfirm,
   onCancel,
   children,
 }) {
   const {t} = useTranslation();
+  const {getErrorText} = useErrorText();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   // While typing, Cancel gives its room to the field, and the sheet's close button remains.
@@ -47,6 +54,13 @@ export function ConfirmDialog({
       onClose={onCancel}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
       {children}
+      {error && (
+        <Notice
+          tone="danger"
+          icon="circle-alert"
+          message={getErrorText(error)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import {spacing} from '@saaf/design-tokens';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsCompact} from '../../hooks/useIsCompact';
 import {toneColors} from '../../styles/theme';
 import {Button} from './Button';
@@ -19,6 +20,10 @@ const styles = StyleSheet.create({action: {marginBottom: -spacing.sm}});
  */
 export function Notice({tone = 'info', icon = 'info', title, message, action}) {
   const isCompact = useIsCompact();
+  // iOS has no live regions, so VoiceOver would miss a problem that appears after a press.
+  const isAnnounced =
+    Platform.OS === 'ios' && ['warning', 'danger'].includes(tone);
+  useAnnouncement(isAnnounced && (title ?? message));
 
   return (
     <Card

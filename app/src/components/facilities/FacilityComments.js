@@ -2,7 +2,6 @@ import {spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {useFlagCommentMutation} from '../../store/facilitiesApi';
 import {
@@ -62,7 +61,6 @@ function Comment({comment, onFlag}) {
 /** The latest comments on a facility, which anyone can flag for review. */
 export function FacilityComments({facilityId, comments}) {
   const {t} = useTranslation('facilities');
-  const {getErrorText} = useErrorText();
   const {showToast} = useToast();
   const [flagComment, {isLoading, error, reset}] = useFlagCommentMutation();
   const [commentId, setCommentId] = useState(null);
@@ -103,16 +101,10 @@ export function FacilityComments({facilityId, comments}) {
         message={t('comments.flagMessage')}
         confirmLabel={t('comments.flagConfirm')}
         isLoading={isLoading}
+        error={error}
         onConfirm={confirmFlag}
-        onCancel={closeDialog}>
-        {error && (
-          <Notice
-            tone="danger"
-            icon="circle-alert"
-            message={getErrorText(error)}
-          />
-        )}
-      </ConfirmDialog>
+        onCancel={closeDialog}
+      />
     </>
   );
 }

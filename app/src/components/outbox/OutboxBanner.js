@@ -20,12 +20,12 @@ const styles = StyleSheet.create({
   },
 });
 
-const waitingLook = {
+const waitingStyle = {
   icon: 'cloud-off',
   color: 'warning',
   background: 'surfaceWarning',
 };
-const refusedLook = {
+const refusedStyle = {
   icon: 'circle-alert',
   color: 'textDanger',
   background: 'surfaceDanger',
@@ -34,18 +34,18 @@ const refusedLook = {
 function describeOutbox(items, isOnline) {
   const refusedCount = items.filter(item => item.error).length;
   if (refusedCount > 0) {
-    return {...refusedLook, textKey: 'refused', count: refusedCount};
+    return {...refusedStyle, textKey: 'refused', count: refusedCount};
   }
   if (!isOnline) {
     return {
-      ...waitingLook,
+      ...waitingStyle,
       textKey: items.length > 0 ? 'offlineWaiting' : 'offline',
       count: items.length,
     };
   }
   // An item on its first attempt is usually sent before the banner could be read.
   return items.some(item => item.attempts > 0)
-    ? {...waitingLook, textKey: 'waiting', count: items.length}
+    ? {...waitingStyle, textKey: 'waiting', count: items.length}
     : null;
 }
 

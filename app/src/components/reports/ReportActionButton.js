@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useErrorText} from '../../hooks/useErrorText';
-import {Button, ConfirmDialog, Notice, useToast} from '../base';
+import {Button, ConfirmDialog, useToast} from '../base';
 
 const actionIcons = {
   withdraw: 'undo-2',
@@ -33,7 +32,6 @@ export function ReportActionButton({
 }) {
   const {t} = useTranslation('reports');
   const {showToast} = useToast();
-  const {getErrorText} = useErrorText();
   const [isConfirming, setIsConfirming] = useState(false);
   const [runMutation, {isLoading, error, reset}] = mutation;
 
@@ -66,16 +64,10 @@ export function ReportActionButton({
         title={t(`${action}.title`)}
         message={t(`${action}.message`)}
         confirmLabel={t(`${action}.confirm`)}
+        error={error}
         onConfirm={confirmAction}
         onCancel={cancelAction}>
         {children}
-        {error && (
-          <Notice
-            tone="danger"
-            icon="circle-alert"
-            message={getErrorText(error)}
-          />
-        )}
       </ConfirmDialog>
     </>
   );

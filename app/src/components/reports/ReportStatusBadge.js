@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../base';
 import {UnsentBadge} from '../outbox/UnsentBadge';
 
-const statusLooks = {
+const statusStyles = {
   submitted: {icon: 'send', tone: 'info'},
   assigned: {icon: 'user-check', tone: 'info'},
   in_progress: {icon: 'loader', tone: 'warning'},
@@ -18,5 +18,5 @@ export function ReportStatusBadge({report: {status, outboxItem}}) {
   if (outboxItem) {
     return <UnsentBadge isRefused={status === 'refused'} />;
   }
-  return <Badge label={t(`statuses.${status}`)} {...statusLooks[status]} />;
+  return <Badge label={t(`statuses.${status}`)} {...statusStyles[status]} />;
 }

@@ -5,14 +5,14 @@ import {useFormat} from '../../hooks/useFormat';
 import {getColor} from '../../styles/theme';
 import {Card, Column, Icon, Row, Text} from '../base';
 
-const progressLook = {name: 'circle-check', color: 'textAccent'};
+const progressStyle = {name: 'circle-check', color: 'textAccent'};
 
-const actionLooks = {
-  submit: progressLook,
-  assign: progressLook,
-  reassign: progressLook,
-  start: progressLook,
-  complete: progressLook,
+const actionStyles = {
+  submit: progressStyle,
+  assign: progressStyle,
+  reassign: progressStyle,
+  start: progressStyle,
+  complete: progressStyle,
   confirm: {name: 'badge-check', color: 'textAccent'},
   block: {name: 'ban', color: 'warning'},
   release: {name: 'clock', color: 'warning'},
@@ -49,7 +49,7 @@ function TimelineEvent({event, title, isLast}) {
   return (
     <Row role="listitem" gap="md" align="stretch">
       <Column gap="none" align="center">
-        <Icon size={20} {...actionLooks[event.action]} />
+        <Icon size={20} {...actionStyles[event.action]} />
         {!isLast && <Connector />}
       </Column>
       <EventText gap="none" isFlexible $isLast={isLast}>
@@ -72,7 +72,7 @@ export function ReportTimeline({report}) {
   const {t} = useTranslation('reports');
   const {formatDuration} = useFormat();
   const events = report.timeline
-    .filter(event => event.action in actionLooks)
+    .filter(event => event.action in actionStyles)
     .reverse();
 
   function getTitle({action, at}) {

@@ -4,7 +4,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {Badge} from '../base';
 import {UnsentBadge} from '../outbox/UnsentBadge';
 
-const statusLooks = {
+const statusStyles = {
   started: {icon: 'loader', tone: 'info'},
   done: {icon: 'circle-check', tone: 'accent'},
   blocked: {icon: 'ban', tone: 'warning'},
@@ -27,8 +27,8 @@ export function TaskStatusBadge({task: {status, isWaiting, refusedItems}}) {
   if (refusedItems.length > 0) {
     return <UnsentBadge isRefused />;
   }
-  return status in statusLooks ? (
-    <Badge label={t(`statuses.${status}`)} {...statusLooks[status]} />
+  return status in statusStyles ? (
+    <Badge label={t(`statuses.${status}`)} {...statusStyles[status]} />
   ) : null;
 }
 

@@ -71,11 +71,11 @@ export function FacilitiesScreen({navigation}) {
   );
 
   const locationNotice =
-    status === 'unavailable' && !position ? (
+    status === 'unavailable' ? (
       <Notice
         tone="warning"
         icon="map-pin-off"
-        message={t('locationUnavailable')}
+        message={t(position ? 'locationOutdated' : 'locationUnavailable')}
         action={{label: t('actions.retry'), onPress: () => refresh()}}
       />
     ) : (

@@ -7,12 +7,10 @@ import {
   Emblem,
   ListGroup,
   ListRow,
-  Notice,
   Screen,
   Text,
   useToast,
 } from '../../components/base';
-import {useErrorText} from '../../hooks/useErrorText';
 import {useRequestDeletionMutation} from '../../store/accountApi';
 import {signOut} from '../../store/sessionThunks';
 
@@ -26,7 +24,6 @@ const consequenceIcons = {
 export function DeleteDataScreen() {
   const {t} = useTranslation('me');
   const dispatch = useDispatch();
-  const {getErrorText} = useErrorText();
   const {showToast} = useToast();
   const [requestDeletion, {isLoading, error, reset}] =
     useRequestDeletionMutation();
@@ -75,16 +72,10 @@ export function DeleteDataScreen() {
         confirmLabel={t('deletion.confirm')}
         isDestructive
         isLoading={isLoading}
+        error={error}
         onConfirm={deleteData}
-        onCancel={closeDialog}>
-        {error && (
-          <Notice
-            tone="danger"
-            icon="circle-alert"
-            message={getErrorText(error)}
-          />
-        )}
-      </ConfirmDialog>
+        onCancel={closeDialog}
+      />
     </Screen>
   );
 }

@@ -18,10 +18,10 @@ import {
 } from '../../components/base';
 import {PinMap} from '../../components/map/PinMap';
 import {useDevice} from '../../hooks/useDevice';
-import {usePinAddress} from '../../hooks/useDraftLocation';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermission} from '../../hooks/usePermission';
+import {usePinAddress} from '../../hooks/usePinAddress';
 import {useReportDraft} from '../../hooks/useReportDraft';
 import {selectHelpCenters} from '../../store/citySlice';
 import {selectLastFix} from '../../store/locationSlice';
