@@ -26,4 +26,5 @@ CREATE TABLE photo_hashes (
     bands    integer[] NOT NULL
 );
 
-CREATE INDEX photo_hashes_bands_index ON photo_hashes USING gin (bands);
+-- Every insert is followed by a search, which would have to read the pending list.
+CREATE INDEX photo_hashes_bands_index ON photo_hashes USING gin (bands) WITH (fastupdate = off);

@@ -66,8 +66,9 @@ func (s *Service) ListByIDs(ctx context.Context, caller auth.Caller, ids []uuid.
 }
 
 func (s *Service) listByIDs(ctx context.Context, caller auth.Caller, ids []uuid.UUID, hasTimeline bool) ([]api.Report, error) {
+	// The subquery hides the number of ids from the planner, which then reuses one plan.
 	rows, err := database.CollectRows(ctx, s.DB, pgx.RowToStructByName[viewRow],
-		viewQuery+` WHERE r.id = ANY($3) ORDER BY array_position($3, r.id)`, caller.ID, hasTimeline, ids)
+		viewQuery+` WHERE r.id = ANY((SELECT $3::uuid[])::uuid[]) ORDER BY array_position($3, r.id)`, caller.ID, hasTimeline, ids)
 	if err != nil {
 		return nil, fmt.Errorf("select reports: %w", err)
 	}

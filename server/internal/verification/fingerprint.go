@@ -2,6 +2,7 @@ package verification
 
 import (
 	"bytes"
+	"encoding/binary"
 	"fmt"
 	"image"
 	"image/jpeg"
@@ -9,6 +10,7 @@ import (
 
 	"github.com/corona10/goimagehash"
 	"github.com/disintegration/imaging"
+	"github.com/jackc/pgx/v5/pgtype"
 )
 
 const (
@@ -79,7 +81,7 @@ func (f fingerprint) listNeighborBands() []int {
 	return neighbors
 }
 
-// formatHash returns the hash as a literal of PostgreSQL's bit(64).
-func (f fingerprint) formatHash() string {
-	return fmt.Sprintf("%064b", f.hash)
+// encodeHash returns the value of photo_hashes.hash.
+func (f fingerprint) encodeHash() pgtype.Bits {
+	return pgtype.Bits{Bytes: binary.BigEndian.AppendUint64(nil, f.hash), Len: bandCount * bandBits, Valid: true}
 }

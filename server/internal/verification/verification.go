@@ -107,12 +107,12 @@ func (s *Service) listCandidates(ctx context.Context, done *task.Record, after f
 			WHERE report_id = $1 AND created_at <= $2
 			UNION (
 				SELECT media_id FROM photo_hashes
-				WHERE bands && $4 AND media_id < $3 AND bit_count(hash # $5::text::bit(64)) <= $6
-				ORDER BY bit_count(hash # $5::text::bit(64))
+				WHERE bands && $4 AND media_id < $3 AND bit_count(hash # $5) <= $6
+				ORDER BY bit_count(hash # $5)
 				LIMIT $7)
 		) candidates (id)
 		WHERE id <> $3`,
-		done.ReportID, done.CreatedAt, done.AfterPhotoID, after.listNeighborBands(), after.formatHash(),
+		done.ReportID, done.CreatedAt, done.AfterPhotoID, after.listNeighborBands(), after.encodeHash(),
 		maxHashDistance, maxSimilarPhotoCount)
 	if err != nil {
 		return nil, fmt.Errorf("select earlier evidence: %w", err)
@@ -126,8 +126,8 @@ func (s *Service) indexPhoto(ctx context.Context, id uuid.UUID) (fingerprint, er
 		return fingerprint{}, err
 	}
 	_, err = s.DB.Exec(ctx, `
-		INSERT INTO photo_hashes (media_id, hash, bands) SELECT id, $2::text::bit(64), $3 FROM media WHERE id = $1
-		ON CONFLICT DO NOTHING`, id, photo.formatHash(), photo.listBands())
+		INSERT INTO photo_hashes (media_id, hash, bands) SELECT id, $2, $3 FROM media WHERE id = $1
+		ON CONFLICT DO NOTHING`, id, photo.encodeHash(), photo.listBands())
 	if err != nil {
 		return fingerprint{}, fmt.Errorf("insert hash of media %s: %w", id, err)
 	}
