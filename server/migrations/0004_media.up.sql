@@ -18,13 +18,13 @@ CREATE INDEX media_uploader_index ON media (uploader_id, created_at);
 CREATE INDEX media_expiry_index ON media (expires_at) WHERE expires_at IS NOT NULL;
 CREATE UNIQUE INDEX media_evidence_index ON media (sha256) WHERE is_evidence;
 
+-- Four rows per photo, one for each 16-bit part of its perceptual hash.
 CREATE TABLE photo_hashes (
-    media_id uuid PRIMARY KEY REFERENCES media ON DELETE CASCADE,
-    -- A 64-bit perceptual hash.
+    media_id uuid NOT NULL REFERENCES media ON DELETE CASCADE,
+    -- A part of hash, tagged with its position.
+    band     integer NOT NULL,
     hash     bit(64) NOT NULL,
-    -- The four 16-bit parts of hash, each tagged with its position.
-    bands    integer[] NOT NULL
+    PRIMARY KEY (media_id, band)
 );
 
--- Every insert is followed by a search, which would have to read the pending list.
-CREATE INDEX photo_hashes_bands_index ON photo_hashes USING gin (bands) WITH (fastupdate = off);
+CREATE INDEX photo_hashes_band_index ON photo_hashes (band) INCLUDE (hash, media_id);

@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 const connectTimeout = 5 * time.Second
@@ -50,6 +51,8 @@ func Open(ctx context.Context, options Options) (*DB, error) {
 	// an ordered index scan would stop after one page of results.
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		// Without this codec, pgx converts each uuid.UUID through its text form.
+		pgxuuid.Register(connection.TypeMap())
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",
 			OID:   pgtype.TimestamptzOID,

@@ -50,7 +50,10 @@ func normalizePhoto(ctx context.Context, content []byte) (normalizedFile, error)
 	if file.content, err = buildFullSize(photo, content); err != nil {
 		return normalizedFile{}, err
 	}
-	file.thumbnail, err = buildThumbnail(photo)
+	file.thumbnail = file.content
+	if max(header.Width, header.Height) > thumbnailEdgePixels {
+		file.thumbnail, err = buildThumbnail(photo)
+	}
 	return file, err
 }
 

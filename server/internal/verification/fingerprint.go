@@ -59,7 +59,7 @@ func (f fingerprint) measureLargestDifference(other fingerprint) int {
 	return largestDifference
 }
 
-// listBands returns the value of photo_hashes.bands.
+// listBands returns the values of photo_hashes.band.
 func (f fingerprint) listBands() []int {
 	bands := make([]int, bandCount)
 	for index := range bands {

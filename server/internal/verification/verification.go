@@ -107,7 +107,8 @@ func (s *Service) listCandidates(ctx context.Context, done *task.Record, after f
 			WHERE report_id = $1 AND created_at <= $2
 			UNION (
 				SELECT media_id FROM photo_hashes
-				WHERE bands && $4 AND media_id < $3 AND bit_count(hash # $5) <= $6
+				WHERE band = ANY($4) AND media_id < $3 AND bit_count(hash # $5) <= $6
+				GROUP BY media_id, hash
 				ORDER BY bit_count(hash # $5)
 				LIMIT $7)
 		) candidates (id)
@@ -126,7 +127,7 @@ func (s *Service) indexPhoto(ctx context.Context, id uuid.UUID) (fingerprint, er
 		return fingerprint{}, err
 	}
 	_, err = s.DB.Exec(ctx, `
-		INSERT INTO photo_hashes (media_id, hash, bands) SELECT id, $2, $3 FROM media WHERE id = $1
+		INSERT INTO photo_hashes (media_id, hash, band) SELECT id, $2, unnest($3::integer[]) FROM media WHERE id = $1
 		ON CONFLICT DO NOTHING`, id, photo.encodeHash(), photo.listBands())
 	if err != nil {
 		return fingerprint{}, fmt.Errorf("insert hash of media %s: %w", id, err)
