@@ -46,6 +46,9 @@ for (const variant of Object.keys(captureVariants)) {
       await capture('schedule-no-area', 'areas:title');
       await press('areas:title');
       await capture('area-picker', 'areas:nearest');
+      await captureTyping('area-picker-keyboard', 'areas:search', 'Gul');
+      await page.getByLabel(t('areas:search')).fill('Xyz');
+      await capture('area-picker-no-match', 'areas:noMatchTitle');
       await press('common:actions.back');
       await openTab('me');
       await pressRow('me:addName');

@@ -88,7 +88,7 @@ for (const variant of Object.keys(captureVariants)) {
     });
 
     test('A report outside every zone', async ({city, openPhone}) => {
-      const {phone, page, t, press, choose, openTab, capture} =
+      const {phone, page, t, press, pressRow, choose, openTab, capture} =
         await openCapturePhone(openPhone, variant, {
           session: city.citizen,
           position: moveNorth(city.center, 5000),
@@ -107,6 +107,10 @@ for (const variant of Object.keys(captureVariants)) {
       await press('outbox:discard');
       await capture('report-discard', 'outbox:discardDialog.title');
       await press('common:actions.cancel');
+      await press('common:actions.back');
+      await openTab('me');
+      await pressRow('outbox:title');
+      await capture('outbox-refused', 'outbox:refused');
       await press('outbox:edit');
       await capture('new-report-uncovered', 'errors:codes.outside_coverage');
     });
@@ -264,6 +268,8 @@ for (const variant of Object.keys(captureVariants)) {
       await capture('me-worker', 'outbox:title');
       await pressRow('outbox:title');
       await capture('outbox', 'outbox:sendNow');
+      await phone.setOffline(false);
+      await capture('outbox-empty', 'outbox:empty.title');
     });
 
     test('A worker without permissions', async ({city, openPhone}) => {

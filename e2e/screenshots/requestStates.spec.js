@@ -1,5 +1,5 @@
 import {captureVariants, openCapturePhone} from '../support/capturePhone';
-import {setHomeArea} from '../support/cityServices';
+import {addHelpCenter, setHomeArea} from '../support/cityServices';
 import {expect, test} from '../support/fixtures';
 
 const unavailableResponse = {status: 503, json: {code: 'unavailable'}};
@@ -51,6 +51,9 @@ async function visitWorkerScreens({phone, openTab}, city, captureScreen) {
   await captureScreen('tasks');
   await openTab('shift');
   await captureScreen('shifts');
+  const task = await city.assignReport(await city.addReport());
+  await phone.openLink(`saaf://tasks/${task.id}`);
+  await captureScreen('task');
 }
 
 for (const variant of Object.keys(captureVariants)) {
@@ -85,6 +88,55 @@ for (const variant of Object.keys(captureVariants)) {
         );
       });
     }
+
+    test('A first launch without internet', async ({
+      server,
+      city,
+      openPhone,
+    }) => {
+      const {phone, page, t, press, capture} = await openCapturePhone(
+        openPhone,
+        variant,
+        {isOnline: false},
+      );
+
+      await press('common:actions.continue');
+      await press('common:display.language');
+      await capture('sign-in-language', 'common:display.chooseLanguage');
+      await press('common:actions.done');
+      await page.getByLabel(t('signIn:channels.sms.label')).fill('98765 43210');
+      await press('signIn:sendCode');
+      await capture('sign-in-offline', 'errors:codes.network');
+      await phone.setOffline(false);
+      await page.route(`${server.apiUrl}/**`, route => route.abort());
+      await phone.signIn(city.citizen);
+      await capture('home-offline-empty', 'common:states.offlineTitle');
+    });
+
+    test('Sending an alert', async ({server, city, openPhone}) => {
+      await addHelpCenter(city, 'Gate Help Center', 300);
+      const {phone, page, press, capture, waitForText} = await openCapturePhone(
+        openPhone,
+        variant,
+        {session: city.citizen, position: city.center},
+      );
+      const alert = await city.citizen.api.createAlert({body: city.center});
+      await city.citizen.api.createAlert({body: city.center});
+      await city.citizen.api.createAlert({body: city.center});
+      await city.supervisor.api.acknowledgeAlert({path: {id: alert.id}});
+
+      await waitForText('reports:empty.title');
+      const releaseRequests = await holdRequests(page, server);
+      await press('emergency:title');
+      await capture('emergency-sending', 'emergency:sending.message');
+      releaseRequests();
+      await capture('emergency-limited', 'emergency:outcomes.limited.title');
+      await phone.openLink(`saaf://alerts/${alert.id}`);
+      await capture(
+        'alert-acknowledged',
+        'emergency:outcomes.acknowledged.title',
+      );
+    });
 
     test('Sending a report', async ({server, city, openPhone}) => {
       const {page, press, choose, openTab, capture, captureToast, waitForText} =

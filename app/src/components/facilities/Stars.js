@@ -1,14 +1,24 @@
+import {spacing} from '@saaf/design-tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, Row, Touchable} from '../base';
 
 const starValues = [1, 2, 3, 4, 5];
 
+const faceIcons = {
+  1: 'face-angry',
+  2: 'face-slightly-frowning',
+  3: 'face-neutral',
+  4: 'face-slightly-smiling',
+  5: 'face-grinning',
+};
+
 const styles = StyleSheet.create({
   option: {
     flex: 1,
     maxWidth: 64,
-    minHeight: 56,
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -42,7 +52,7 @@ export function Stars({value, size = 14}) {
   );
 }
 
-/** Five stars to choose from, each named by its label. `value` is 0 before a choice. */
+/** Five stars to choose from, each with a face for people who cannot read its label. `value` is 0 before a choice. */
 export function StarPicker({value, onChange}) {
   const {t} = useTranslation('facilities');
 
@@ -61,6 +71,10 @@ export function StarPicker({value, onChange}) {
           style={styles.option}
           onPress={() => onChange(stars)}>
           <Star isFilled={stars <= value} size={40} />
+          <Icon
+            name={faceIcons[stars]}
+            color={stars === value ? 'warning' : 'textSecondary'}
+          />
         </Touchable>
       ))}
     </Row>

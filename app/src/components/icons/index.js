@@ -34,6 +34,11 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FaceAngry from 'lucide-react-native/icons/face-angry';
+import FaceGrinning from 'lucide-react-native/icons/face-grinning';
+import FaceNeutral from 'lucide-react-native/icons/face-neutral';
+import FaceSlightlyFrowning from 'lucide-react-native/icons/face-slightly-frowning';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HardHat from 'lucide-react-native/icons/hard-hat';
@@ -123,6 +128,11 @@ export const icons = {
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
   'eye-off': EyeOff,
+  'face-angry': FaceAngry,
+  'face-grinning': FaceGrinning,
+  'face-neutral': FaceNeutral,
+  'face-slightly-frowning': FaceSlightlyFrowning,
+  'face-slightly-smiling': FaceSlightlySmiling,
   flag: Flag,
   footprints: Footprints,
   'garbage-pile': GarbagePile,

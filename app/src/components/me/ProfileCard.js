@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {getColor} from '../../styles/theme';
 import {Badge, Card, Column, Icon, Row, Text} from '../base';
 
@@ -19,17 +20,20 @@ const Avatar = styled.View`
 export function ProfileCard({onPress}) {
   const {t} = useTranslation('me');
   const {displayName, authSubject, role} = useCurrentUser();
+  const isCompact = useIsCompact();
 
   return (
     <Card accessibilityHint={t('profile.title')} onPress={onPress}>
       <Row gap="md">
-        <Avatar>
-          <Icon
-            name={role === 'worker' ? 'hard-hat' : 'user'}
-            size={28}
-            color="textAccent"
-          />
-        </Avatar>
+        {!isCompact && (
+          <Avatar>
+            <Icon
+              name={role === 'worker' ? 'hard-hat' : 'user'}
+              size={28}
+              color="textAccent"
+            />
+          </Avatar>
+        )}
         <Column gap="xs" isFlexible>
           <Text variant="subheading" numberOfLines={2}>
             {displayName || t('addName')}

@@ -1,3 +1,4 @@
+import {spacing} from '@saaf/design-tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,8 +12,7 @@ import {ChoiceTile, ListRow, Row, Sheet, Text} from '../base';
 const hours = Array.from({length: 24}, (_, hour) => hour);
 
 const styles = StyleSheet.create({
-  third: {flexBasis: '30%', flexGrow: 1},
-  half: {flexBasis: '45%', flexGrow: 1},
+  tile: {flexBasis: '30%', flexGrow: 1, paddingHorizontal: spacing.xs},
 });
 
 /** Shows the reminder hour, and opens a sheet to change it. */
@@ -48,9 +48,11 @@ export function ReminderTimeRow() {
               key={hour}
               label={formatHour(hour)}
               isSelected={hour === reminderHour}
-              style={isCompact ? styles.half : styles.third}
+              style={styles.tile}
               onPress={() => saveHour(hour)}>
-              <Text variant="label" align="center">
+              <Text
+                variant={isCompact ? 'captionStrong' : 'label'}
+                align="center">
                 {formatHour(hour)}
               </Text>
             </ChoiceTile>

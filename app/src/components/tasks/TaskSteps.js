@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Card, Column, Icon, Row, Text} from '../base';
 
-const discSize = 40;
+const discSize = 36;
 
 const stateColors = {
   done: {surface: 'surfaceSelected', icon: 'textAccent', label: 'textAccent'},
@@ -38,7 +38,7 @@ function Step({icon, label, state}) {
       <Disc $color={colors.surface}>
         <Icon
           name={state === 'done' ? 'check' : icon}
-          size={22}
+          size={20}
           color={colors.icon}
         />
       </Disc>
@@ -63,16 +63,17 @@ function getStepState(isReached, isDone) {
  * The steps of a task as pictures, for workers who read little. Screen readers skip it, since
  * the main button names the next step.
  */
-export function TaskSteps({hasBeforePhoto, hasAfterPhoto}) {
+export function TaskSteps({status, hasAfterPhoto}) {
   const {t} = useTranslation('tasks');
+  const hasBeforePhoto = status === 'started';
 
   return (
-    <Card aria-hidden>
+    <Card padding="md" aria-hidden>
       <Row align="flex-start">
         <Step
           icon="camera"
           label={t('media:before')}
-          state={getStepState(true, hasBeforePhoto)}
+          state={getStepState(status !== 'open', hasBeforePhoto)}
         />
         <Connector $isDone={hasBeforePhoto} />
         <Step

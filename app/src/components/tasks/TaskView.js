@@ -28,8 +28,8 @@ export function TaskView({query}) {
   const isCompact = useIsCompact();
   const scrollRef = useRef(null);
   const isActive = !isTaskEnded(task) && task.availableActions.length > 0;
-  const draftPhoto =
-    task.status === 'started' ? actions.completionDraft?.photo : undefined;
+  const isStarted = task.status === 'started';
+  const draftPhoto = isStarted ? actions.completionDraft?.photo : undefined;
   const afterPhotoUrl = draftPhoto
     ? files.getUri(draftPhoto)
     : task.afterPhotoUrl;
@@ -37,6 +37,9 @@ export function TaskView({query}) {
     <Column>
       <DueBadge dueAt={task.report.dueAt} nowMs={nowMs} />
     </Column>
+  );
+  const steps = isActive && (
+    <TaskSteps status={task.status} hasAfterPhoto={Boolean(draftPhoto)} />
   );
 
   // Each step adds a photo or a status, both of which are at the top.
@@ -62,14 +65,10 @@ export function TaskView({query}) {
         {isCompact && dueBadge}
         <StaleNotice query={query} />
         <TaskStatusNotices task={task} />
-        {isActive && (
-          <TaskSteps
-            hasBeforePhoto={task.status === 'started'}
-            hasAfterPhoto={Boolean(draftPhoto)}
-          />
-        )}
+        {isStarted && steps}
         {draftPhoto && <CompletionFields task={task} actions={actions} />}
         <TaskLocation report={task.report} />
+        {!isStarted && steps}
         {isActive && hasStepObstacle(actions) && (
           <Column onLayout={() => scrollRef.current.scrollToEnd()}>
             <StepObstacleNotices actions={actions} />

@@ -50,7 +50,11 @@ export function ShiftScreen() {
     : {icon: 'play', label: t('start'), onPress: () => recordEvent('start')};
   const footer = (
     <>
-      <FixFailureNotice failure={failure} reason={t('locationNote')} />
+      {/* Off shift, the status card already gives the reason. */}
+      <FixFailureNotice
+        failure={failure}
+        reason={openShift ? t('locationNote') : undefined}
+      />
       <Button isLoading={isRecording} {...button} />
     </>
   );
