@@ -3,7 +3,7 @@ import {Keyboard} from 'react-native';
 
 /** Returns whether the on-screen keyboard is open. */
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
 
   useEffect(() => {
     const subscriptions = [
