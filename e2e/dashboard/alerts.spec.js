@@ -1,11 +1,7 @@
+import {addHelpCenter} from '../support/cityServices';
 import {clickButton, expect, test} from '../support/dashboardFixtures';
 
-test.beforeEach(async ({city}) => {
-  const phone = '+919800000100';
-  await city.admin.api.createHelpCenter({
-    body: {name: 'Market Help Center', phone, smsNumber: phone, ...city.center},
-  });
-});
+test.beforeEach(({city}) => addHelpCenter(city, 'Market Help Center', 0));
 
 function sendAlert(city, caller = city.citizen) {
   return caller.api.createAlert({body: {...city.center, accuracyM: 12}});
@@ -120,4 +116,19 @@ test('a new alert appears while the pointer is on the list', async ({
   await sendAlert(city, await city.addCitizen());
 
   await expect(getAlertCard(dashboard, city)).toHaveCount(2);
+});
+
+test('the page says when the browser blocks the sound', async ({
+  openAsSupervisor,
+}) => {
+  const {page} = await openAsSupervisor('/alerts');
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'userActivation', {
+      value: {hasBeenActive: false},
+    }),
+  );
+
+  await page.reload();
+
+  await expect(page.getByText('Click anywhere to allow sound')).toBeVisible();
 });

@@ -9,6 +9,13 @@ function getFigure(page, name) {
   return page.getByRole('listitem', {name, exact: true});
 }
 
+function getTableRow(page, tableName, text) {
+  return page
+    .getByRole('table', {name: tableName})
+    .getByRole('row')
+    .filter({hasText: text});
+}
+
 test('the table, the metrics, the CSV and the PDF agree', async ({
   city,
   openAsSupervisor,
@@ -49,6 +56,93 @@ test('compliance is a dash while nothing is due', async ({
   await expect(getFigure(page, 'Resolved within SLA')).toContainText(
     '–Nothing is due yet',
   );
+});
+
+test('the metrics count each status', async ({city, openAsSupervisor}) => {
+  await addSlaHistory(city);
+
+  const {page} = await openAsSupervisor('/metrics');
+
+  await expect(getTableRow(page, 'Reports by status', 'Resolved')).toHaveText(
+    'Resolved250%',
+  );
+});
+
+test('the metrics show the median time to resolve', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  await addSlaHistory(city);
+
+  const {page} = await openAsSupervisor('/metrics');
+
+  await expect(getFigure(page, 'Median time to resolve')).toContainText('35 h');
+});
+
+test('the metrics count a worker’s completions', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  await addSlaHistory(city);
+
+  const {page} = await openAsSupervisor('/metrics');
+
+  await expect(
+    getTableRow(page, 'Most tasks completed', 'Lakshmi Devi')
+      .getByRole('cell')
+      .first(),
+  ).toHaveText('2');
+});
+
+test('the metrics average the ratings of a facility type', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  const path = {id: (await city.addFacility()).id};
+  await city.citizen.api.rateFacility({path, body: {stars: 4}});
+  await city.worker.api.rateFacility({path, body: {stars: 5}});
+
+  const {page} = await openAsSupervisor('/metrics');
+
+  await expect(
+    getTableRow(page, 'Facility cleanliness', 'Toilet'),
+  ).toContainText('4.5');
+});
+
+test('the metrics show today’s attendance', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  await city.addStaff('worker', 'Suresh Patil');
+  await city.worker.api.startShift({body: city.center});
+
+  const {page} = await openAsSupervisor('/metrics');
+
+  await expect(getFigure(page, 'Attendance')).toContainText(
+    '1 of 2 workers today',
+  );
+});
+
+test('the heatmap counts only the chosen category and period', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  await addSlaHistory(city);
+  await city.addReport({category: 'water_leak'});
+
+  const {page} = await openAsSupervisor(
+    '/heatmap?category=water_leak&period=today',
+  );
+
+  await expect(page.locator('main header').getByRole('status')).toHaveText(
+    '1 report',
+  );
+});
+
+test('the PDF states the zone’s deadline', async ({openAsSupervisor}) => {
+  const {page} = await openAsSupervisor('/reports');
+
+  expect(await downloadPdfText(page)).toContain('resolve within 48 h');
 });
 
 test('a click on the heatmap opens the complaints of that square', async ({

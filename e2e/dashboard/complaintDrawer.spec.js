@@ -87,6 +87,23 @@ test('a typed reason is not discarded without a question', async ({
   );
 });
 
+test('a common reason keeps the typed text', async ({
+  city,
+  openAsSupervisor,
+}) => {
+  const {dialog} = await openAsSupervisor(
+    getDrawerPath(await city.addReport()),
+  );
+  await clickButton(dialog, 'Reject');
+  await fillFields(dialog, {Reason: 'Inside the railway yard'});
+
+  await clickButton(dialog, 'On private property');
+
+  await expect(dialog.getByRole('textbox')).toHaveValue(
+    'On private property\nInside the railway yard',
+  );
+});
+
 test('a rejection shows with its reason', async ({city, openAsSupervisor}) => {
   const {dialog} = await openAsSupervisor(
     getDrawerPath(await city.addReport()),

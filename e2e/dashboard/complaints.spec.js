@@ -1,3 +1,4 @@
+import {createSquare, moveNorth} from '../support/city';
 import {clickButton, expect, test} from '../support/dashboardFixtures';
 
 const listUrlPattern = /\/reports\?/;
@@ -37,6 +38,61 @@ test.describe('finding complaints', () => {
 
     await expect(dashboard.getRow(leak.reference)).toBeVisible();
     await expect(dashboard.getRow(pile.reference)).toHaveCount(0);
+  });
+
+  test('the status filter lists only that status', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const expected = await city.addReport();
+    await city.assignReport(expected);
+    await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await clickButton(dashboard.page, 'Status');
+    await dashboard.dialog.getByLabel('Assigned').check();
+
+    await expect(dashboard.getRow('Garbage pile')).toHaveText([
+      new RegExp(expected.reference),
+    ]);
+  });
+
+  test('the zone filter lists only that zone', async ({city, openAsAdmin}) => {
+    const center = moveNorth(city.center, 8000);
+    const zone = await city.admin.api.createZone({
+      body: {
+        name: `Ghat beyond ${city.area.name}`,
+        polygon: createSquare(center, 0.01),
+      },
+    });
+    const expected = await city.addReport(center);
+    await city.addReport();
+    const dashboard = await openAsAdmin('/complaints');
+
+    await clickButton(dashboard.page, 'Zones');
+    await dashboard.dialog.getByLabel(zone.name).check();
+
+    await expect(dashboard.getRow('Garbage pile')).toHaveText([
+      new RegExp(expected.reference),
+    ]);
+  });
+
+  test('the date filter leaves out earlier complaints', async ({
+    city,
+    server,
+    openAsSupervisor,
+  }) => {
+    await server.setClockOffset(-10 * 24 * 3600);
+    await city.addReport();
+    await server.setClockOffset(0);
+    const expected = await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+
+    await dashboard.page.getByLabel('Period').selectOption('Last 7 days');
+
+    await expect(dashboard.getRow('Garbage pile')).toHaveText([
+      new RegExp(expected.reference),
+    ]);
   });
 
   test('a search by reference covers every queue', async ({
@@ -185,6 +241,30 @@ test.describe('bulk actions', () => {
     );
   });
 
+  test('Enter in the worker search assigns nothing', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    await Promise.all(
+      ['Abdul Khan', 'Rekha Verma', 'Suresh Patil'].map(name =>
+        city.addStaff('worker', name),
+      ),
+    );
+    const report = await city.addReport();
+    const dashboard = await openAsSupervisor('/complaints');
+    const {page, dialog} = dashboard;
+    await selectReports(dashboard, [report]);
+    await clickButton(page.getByLabel('Selected complaints'), 'Assign');
+    await clickButton(dialog, 'Show all 4 workers');
+
+    await dialog.getByRole('searchbox').fill('Suresh');
+    await page.keyboard.press('Enter');
+
+    await expect(dialog.getByRole('radio')).toHaveCount(2);
+    const actual = await city.citizen.api.getReport({path: {id: report.id}});
+    expect(actual.status).toBe('submitted');
+  });
+
   test('rejecting gives each author the reason', async ({
     city,
     openAsSupervisor,
@@ -300,19 +380,33 @@ test.describe('live updates', () => {
   });
 });
 
-test('the keyboard moves between rows, opens one and returns to it', async ({
-  city,
-  openAsSupervisor,
-}) => {
-  const [older, newer] = [await city.addReport(), await city.addReport()];
-  const {page, dialog} = await openAsSupervisor('/complaints');
-  await page.getByRole('button', {name: newer.reference}).focus();
+test.describe('keyboard', () => {
+  test('an arrow key moves to the next row', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const [older, newer] = [await city.addReport(), await city.addReport()];
+    const {page} = await openAsSupervisor('/complaints');
 
-  await page.keyboard.press('ArrowDown');
-  await page.keyboard.press('Enter');
-  await expect(dialog).toHaveAccessibleName(`Report ${older.reference}`);
-  await expect(dialog).toBeFocused();
-  await page.keyboard.press('Escape');
+    await page.getByRole('button', {name: newer.reference}).press('ArrowDown');
 
-  await expect(page.getByRole('button', {name: older.reference})).toBeFocused();
+    await expect(
+      page.getByRole('button', {name: older.reference}),
+    ).toBeFocused();
+  });
+
+  test('closing the drawer returns the focus to its row', async ({
+    city,
+    openAsSupervisor,
+  }) => {
+    const {reference} = await city.addReport();
+    const {page, dialog} = await openAsSupervisor('/complaints');
+    const rowButton = page.getByRole('button', {name: reference});
+    await rowButton.press('Enter');
+    await expect(dialog).toBeFocused();
+
+    await page.keyboard.press('Escape');
+
+    await expect(rowButton).toBeFocused();
+  });
 });

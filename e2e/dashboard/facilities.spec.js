@@ -89,6 +89,23 @@ test('printing shows one QR card per matching facility, and nothing else', async
   await expect(page.locator('table')).toBeHidden();
 });
 
+test('an edit keeps the fields that it does not change', async ({
+  city,
+  openAsAdmin,
+}) => {
+  const unchangedValues = {hours: '24 hours', accessibility: ['ramp']};
+  await city.addFacility(unchangedValues);
+  const dashboard = await openAsAdmin(getListPath(city));
+
+  await clickButton(dashboard.page, 'Edit Market Toilet');
+  await fillFields(dashboard.dialog, {Name: 'Bazaar Toilet'});
+  await clickButton(dashboard.dialog, 'Save');
+
+  await expect(dashboard.getRow('Bazaar Toilet')).toBeVisible();
+  const {items} = await city.citizen.api.listFacilities({query: city.center});
+  expect(items[0]).toMatchObject(unchangedValues);
+});
+
 test('a deleted facility leaves the list', async ({city, openAsAdmin}) => {
   await city.addFacility();
   const dashboard = await openAsAdmin(getListPath(city));

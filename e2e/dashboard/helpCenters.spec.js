@@ -1,4 +1,4 @@
-import {expect, test} from '../support/dashboardFixtures';
+import {clickButton, expect, test} from '../support/dashboardFixtures';
 
 const smsNumber = '+919845012345';
 
@@ -86,4 +86,16 @@ test('has no axe violations', async ({city, openAsAdmin}) => {
 
   await clickAction(/^Edit/);
   await dashboard.expectNoAxeViolations();
+});
+
+test('deletes a help center', async ({city, openAsAdmin}) => {
+  const {center, dashboard, clickAction} = await openWithCenter({
+    city,
+    openAsAdmin,
+  });
+
+  await clickAction(/^Delete/);
+  await clickButton(dashboard.dialog, 'Delete');
+
+  await expect(dashboard.toast).toContainText(`${center.name} deleted`);
 });

@@ -1,3 +1,4 @@
+import {addCollectionSlot, listScheduleDays} from '../support/cityServices';
 import {expect, test} from '../support/dashboardFixtures';
 
 async function openSchedules({city, openDashboard}, query = '', language) {
@@ -7,21 +8,12 @@ async function openSchedules({city, openDashboard}, query = '', language) {
   });
 }
 
-function getSchedule(city) {
-  return city.citizen.api.getSchedule({query: {areaId: city.area.id}});
-}
-
 /** Adds a weekly slot on tomorrow's weekday, and returns the 14 days. */
 async function addSlotForTomorrow(city) {
-  const {days} = await getSchedule(city);
-  await city.admin.api.createCollectionSlot({
-    body: {
-      areaId: city.area.id,
-      weekday: days[1].weekday,
-      startTime: '07:00',
-      wasteType: 'wet',
-      validFrom: days[0].date,
-    },
+  const days = await listScheduleDays(city);
+  await addCollectionSlot(city, {
+    weekday: days[1].weekday,
+    validFrom: days[0].date,
   });
   return days;
 }
@@ -155,7 +147,7 @@ test('a holiday change moves only that week’s collection', async ({
   await save(dashboard);
 
   await expect(dashboard.getRow(city.area.name)).toContainText('Moved to');
-  const actualDates = (await getSchedule(city)).days
+  const actualDates = (await listScheduleDays(city))
     .filter(day => day.collections.length > 0)
     .map(day => day.date);
   expect(actualDates).toEqual([days[2].date, days[8].date]);

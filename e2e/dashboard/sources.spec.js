@@ -1,4 +1,4 @@
-import {expect, test} from '../support/dashboardFixtures';
+import {clickButton, expect, test} from '../support/dashboardFixtures';
 
 async function openWithSource({city, openAsAdmin}, reference) {
   const source = await city.admin.api.createCitation({
@@ -65,4 +65,23 @@ test('has no axe violations', async ({city, openAsAdmin}) => {
 
   await row.getByRole('button', {name: /^Edit/}).click();
   await dashboard.expectNoAxeViolations();
+});
+
+test('edits a source', async ({city, openAsAdmin}) => {
+  const {dashboard, row} = await openWithSource({city, openAsAdmin});
+
+  await clickButton(row, /^Edit/);
+  await dashboard.dialog.getByLabel('Issuing body').fill('Water Board');
+  await clickButton(dashboard.dialog, 'Save');
+
+  await expect(row).toContainText('Water Board');
+});
+
+test('removes a source that nothing cites', async ({city, openAsAdmin}) => {
+  const {source, dashboard, row} = await openWithSource({city, openAsAdmin});
+
+  await clickButton(row, /^Delete/);
+  await clickButton(dashboard.dialog, 'Delete');
+
+  await expect(dashboard.toast).toContainText(`${source.title} deleted`);
 });

@@ -93,3 +93,13 @@ test('suspending a supervisor signs out their dashboard', async ({
     supervisorDashboard.page.getByRole('button', {name: 'Send code'}),
   ).toBeVisible({timeout: 45_000});
 });
+
+test('a deleted worker loses access', async ({city, openAsAdmin}) => {
+  const dashboard = await openAsAdmin(getSearchPath(city.worker));
+
+  await clickButton(dashboard.page, 'Delete Lakshmi Devi');
+  await clickButton(dashboard.dialog, 'Delete');
+
+  await expect(dashboard.toast).toContainText('deleted');
+  await expect(city.worker.api.getMe()).rejects.toMatchObject({status: 401});
+});

@@ -1,4 +1,4 @@
-import {moveNorth} from '../support/city';
+import {createSquare, moveNorth} from '../support/city';
 import {
   clickButton,
   expect,
@@ -183,4 +183,16 @@ test('a hidden assignment setting does not block saving', async ({
   await clickButton(dashboard.dialog, 'Save');
 
   await expect(dashboard.toast).toContainText('Saved');
+});
+
+test('an unused zone is deleted', async ({city, openAsAdmin}) => {
+  const name = `Mela beyond ${city.area.name}`;
+  const polygon = createSquare(moveNorth(city.center, 8000), 0.01);
+  await city.admin.api.createZone({body: {name, polygon}});
+  const dashboard = await openAsAdmin('/zones');
+
+  await clickButton(dashboard.page, `Delete ${name}`);
+  await clickButton(dashboard.dialog, 'Delete');
+
+  await expect(dashboard.toast).toContainText(`${name} deleted`);
 });

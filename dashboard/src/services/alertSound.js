@@ -4,12 +4,14 @@ const volume = 0.25;
 
 let audioContext;
 
-/**
- * Plays a short two-tone alarm. Browsers keep a page silent until its first
- * click or key press; before that, nothing is queued.
- */
+/** Returns whether the browser keeps the page silent, as it does until the first click or key press. */
+export function isSoundBlocked() {
+  return navigator.userActivation?.hasBeenActive === false;
+}
+
+/** Plays a short two-tone alarm. Nothing is queued while sound is blocked. */
 export function playAlertSound() {
-  if (navigator.userActivation?.hasBeenActive === false) {
+  if (isSoundBlocked()) {
     return;
   }
   audioContext ??= new AudioContext();

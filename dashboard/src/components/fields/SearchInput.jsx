@@ -6,7 +6,7 @@ import styles from './fields.module.css';
 const debounceMs = 250;
 const maxSearchLength = 100;
 
-/** A search box that calls `onChange` when typing pauses. */
+/** A search box that calls `onChange` when typing pauses. Enter submits no surrounding form. */
 export function SearchInput({label, value, onChange, ref}) {
   // Null while the box shows `value`, so that Back and "Clear filters" reach it.
   const [draft, setDraft] = useState(null);
@@ -35,6 +35,7 @@ export function SearchInput({label, value, onChange, ref}) {
         className={styles.control}
         value={draft ?? value}
         onChange={event => setDraft(event.target.value)}
+        onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
       />
     </span>
   );

@@ -1,39 +1,16 @@
-import {Volume2} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../components/Button';
 import {Chips} from '../../components/Chips';
-import {Checkbox} from '../../components/fields/Checkbox';
-import {Row} from '../../components/Layout';
 import {LiveBadge} from '../../components/LiveBadge';
 import {Page} from '../../components/Page';
 import {alertPollOptions, useOpenAlerts} from '../../hooks/useOpenAlerts';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {useStoredValue} from '../../hooks/useStoredValue';
 import {useUrlChoice} from '../../hooks/useUrlParams';
-import {playAlertSound} from '../../services/alertSound';
-import {storedAlertSound} from '../../services/storedValues';
 import {AlertList} from './AlertList';
 import {AlertMap} from './AlertMap';
 import styles from './Alerts.module.css';
-
-function SoundControls() {
-  const {t} = useTranslation('alerts');
-  const isOn = useStoredValue(storedAlertSound) !== 'off';
-  return (
-    <Row gap={16}>
-      <Checkbox
-        label={t('sound.label')}
-        value={isOn}
-        onChange={isChecked => storedAlertSound.set(isChecked ? null : 'off')}
-      />
-      <Button icon={Volume2} onClick={playAlertSound}>
-        {t('sound.test')}
-      </Button>
-    </Row>
-  );
-}
+import {SoundControls} from './SoundControls';
 
 /** The live list and map of emergency alerts. */
 export function AlertsPage() {

@@ -18,13 +18,24 @@ const presetKeys = [
 function ReasonPresets() {
   const {t} = useTranslation('complaints');
   const {setValue} = useFormContext();
-  const reasons = presetKeys.map(key => t(`reject.presets.${key}`));
+  const presets = presetKeys.map(key => t(`reject.presets.${key}`));
+  const reason = useWatch({name: 'reason'});
+
+  // A preset replaces another preset, and precedes text that the user typed.
+  function applyPreset(preset) {
+    const typedLines = reason
+      .split('\n')
+      .filter(line => line && !presets.includes(line));
+    const nextReason = [preset, ...typedLines].join('\n');
+    setValue('reason', nextReason, {shouldValidate: true});
+  }
+
   return (
     <Chips
       label={t('reject.presets.label')}
-      options={reasons.map(reason => ({value: reason, label: reason}))}
-      value={useWatch({name: 'reason'})}
-      onChange={reason => setValue('reason', reason, {shouldValidate: true})}
+      options={presets.map(preset => ({value: preset, label: preset}))}
+      value={reason}
+      onChange={applyPreset}
     />
   );
 }

@@ -36,20 +36,30 @@ export function useExports(query) {
   const {zoneId, from, to} = query;
 
   async function createPdf() {
-    const [{renderPdf}, outlines, metrics, heatmap, facilities, attendance] =
-      await Promise.all([
-        import('./pdf/renderPdf'),
-        api.listZoneOutlines(),
-        api.getReportMetrics({query}),
-        api.getHeatmap({query}),
-        api.getFacilityMetrics({query: {zoneId}}),
-        api.getAttendanceMetrics({query: {zoneId, from, to}}),
-      ]);
-    const zones = outlines.features.filter(
-      zone => zoneId.length === 0 || zoneId.includes(zone.properties.id),
-    );
+    const [
+      {renderPdf},
+      outlines,
+      zoneList,
+      metrics,
+      heatmap,
+      facilities,
+      attendance,
+    ] = await Promise.all([
+      import('./pdf/renderPdf'),
+      api.listZoneOutlines(),
+      api.listZones(),
+      api.getReportMetrics({query}),
+      api.getHeatmap({query}),
+      api.getFacilityMetrics({query: {zoneId}}),
+      api.getAttendanceMetrics({query: {zoneId, from, to}}),
+    ]);
+    const isSelected = ({id}) => zoneId.length === 0 || zoneId.includes(id);
+    const zones = outlines.features.filter(zone => isSelected(zone.properties));
+    const slaHours = zoneList.items
+      .filter(isSelected)
+      .map(zone => zone.slaHours);
     const blob = await renderPdf(
-      {query, zones, metrics, heatmap, facilities, attendance},
+      {query, zones, slaHours, metrics, heatmap, facilities, attendance},
       text,
     );
     await api.recordPdfExport({query});

@@ -5,7 +5,7 @@ import {buildSquares, getScale} from '../../heatmap/heatmapGrid';
 import {printColors, printLevelColors, styles} from './styles';
 
 const width = 245;
-const height = 190;
+const height = 176;
 const minSquarePoints = 3;
 const spread = {flexDirection: 'row', justifyContent: 'space-between'};
 

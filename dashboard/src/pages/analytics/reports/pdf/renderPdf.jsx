@@ -16,7 +16,12 @@ const definitionKeys = [
   'facilities',
 ];
 
-function Scope({data: {query, zones, metrics}, text}) {
+function describeSla(slaHours, t) {
+  const [min, max] = [Math.min(...slaHours), Math.max(...slaHours)];
+  return t(min === max ? 'pdf.sla.single' : 'pdf.sla.range', {min, max});
+}
+
+function Scope({data: {query, zones, slaHours, metrics}, text}) {
   const {t, formatDate, formatTime, timeZone} = text;
   const {generatedAt} = metrics;
   const valuesByLabel = {
@@ -31,6 +36,9 @@ function Scope({data: {query, zones, metrics}, text}) {
     [t('filter.category.label')]:
       query.category.map(name => t(`category.${name}`)).join(', ') ||
       t('pdf.allCategories'),
+    ...(slaHours.length > 0 && {
+      [t('pdf.sla.label')]: describeSla(slaHours, t),
+    }),
     [t('pdf.generated')]:
       `${formatDate(generatedAt)}, ${formatTime(generatedAt)} (${timeZone})`,
   };
@@ -116,7 +124,7 @@ function ReportDocument({data, text}) {
  * Renders the report on SLA compliance and cleanliness. The document has its
  * own React tree, so `text` carries the translations and formatters.
  *
- * @param {{query: object, zones: object[], metrics: object, heatmap: object, facilities: object, attendance: object}} data
+ * @param {{query: object, zones: object[], slaHours: number[], metrics: object, heatmap: object, facilities: object, attendance: object}} data
  * @param {ReturnType<typeof import('../../useAnalyticsText').useAnalyticsText>} text
  * @returns {Promise<Blob>}
  */
