@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
+/** A map draws slowly with software WebGL. */
+const loadTimeoutMs = 60_000;
+
 /** Drives the dashboard in one browser page. */
 export class Dashboard {
   /**
@@ -38,7 +41,9 @@ export class Dashboard {
   /** Waits for the page's heading, and until no skeleton remains. */
   async waitUntilLoaded() {
     await expect(this.page.locator('h1')).toBeAttached();
-    await expect(this.page.locator('[aria-busy="true"]')).toHaveCount(0);
+    await expect(this.page.locator('[aria-busy="true"]')).toHaveCount(0, {
+      timeout: loadTimeoutMs,
+    });
   }
 
   /** Returns the table rows that contain `text`. */
