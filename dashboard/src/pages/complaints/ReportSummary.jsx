@@ -25,7 +25,8 @@ export function ReportSummary({report}) {
           )}
         </span>{' '}
         <small title={report.address}>
-          <span className={styles.reference}>{report.reference} · </span>{report.address}
+          <span className={styles.reference}>{report.reference} · </span>
+          {report.address}
         </small>
       </span>
     </span>
